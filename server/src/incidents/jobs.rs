@@ -1,0 +1,39 @@
+use super::{
+    repository,
+    rules::{INCIDENT_LIFETIME, find_nearest_route_id, is_relevant},
+    sources,
+};
+use crate::{
+    context::AppContext,
+    feeds::{FeedFormat, FeedSource},
+    traffic::load_catalogue,
+};
+
+pub async fn refresh_incident_feed(context: AppContext, source: FeedSource) -> anyhow::Result<()> {
+    let body = source.fetch_text().await?;
+    let now = context.clock.now();
+    let mut incidents = match source.config.format {
+        FeedFormat::Json => sources::json::parse_incidents(&body)?,
+        FeedFormat::External => sources::datex::parse_incidents(&body, now)?,
+    };
+    incidents.retain(|incident| is_relevant(incident, now));
+
+    let catalogue = load_catalogue(&context.pool).await?;
+    let mut transaction = context.pool.begin().await?;
+    repository::delete_unlisted_feed_incidents(&mut transaction, &incidents).await?;
+    for incident in &incidents {
+        let route_id = find_nearest_route_id(incident.position, &catalogue);
+        repository::upsert_feed_incident(
+            &mut transaction,
+            incident,
+            route_id,
+            now + INCIDENT_LIFETIME,
+        )
+        .await?;
+    }
+    Ok(transaction.commit().await?)
+}
+
+pub async fn purge_expired_incidents(context: AppContext) -> anyhow::Result<()> {
+    Ok(repository::delete_expired_incidents(&context.pool, context.clock.now()).await?)
+}

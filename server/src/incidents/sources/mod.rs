@@ -1,0 +1,4 @@
+//! One pure parser per incident feed format.
+
+pub mod datex;
+pub mod json;

@@ -1,0 +1,19 @@
+//! The Yoroz server: jobs read the feeds into PostgreSQL, and the HTTP API serves them to the app.
+
+pub mod api;
+pub mod application;
+pub mod clock;
+pub mod config;
+pub mod context;
+pub mod database;
+pub mod devices;
+pub mod error;
+pub mod features;
+pub mod feeds;
+pub mod geometry;
+pub mod health;
+pub mod incidents;
+pub mod jobs;
+pub mod snapshots;
+pub mod traffic;
+pub mod updates;

@@ -1,0 +1,15 @@
+//! API and job tests. Each runs the real HTTP server on its own PostgreSQL database.
+
+// Clippy's `allow-unwrap-in-tests` does not cover helper functions in an integration test crate.
+#![allow(clippy::unwrap_used)]
+
+mod devices;
+mod feed_schedule;
+mod incidents;
+mod list_responses;
+mod openapi;
+mod rate_limit;
+mod route_history;
+mod support;
+mod traffic;
+mod updates;
