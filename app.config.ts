@@ -1,0 +1,65 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APPLICATION_ID = 'app.yoroz.trabzon';
+const BACKGROUND_COLOR = '#14090b';
+const BRAND_COLOR = '#8f1d3f';
+
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+
+const config: ExpoConfig = {
+  name: 'Yoroz',
+  slug: 'yoroz',
+  scheme: 'yoroz',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: BACKGROUND_COLOR,
+  icon: './assets/images/icon.png',
+  locales: {
+    tr: {
+      ios: {
+        NSLocationWhenInUseUsageDescription:
+          'En yakın nöbetçi eczaneyi bulmak, rota planlamak ve kaza bildirmek için konumunuz kullanılır.',
+      },
+    },
+  },
+  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/icon-foreground.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+  },
+  extra: { hasGoogleMapsApiKey: Boolean(googleMapsApiKey) },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/icon-foreground.png',
+        imageWidth: 220,
+        backgroundColor: BACKGROUND_COLOR,
+      },
+    ],
+    ['expo-localization', { supportedLocales: ['tr', 'en'] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location is used to find the nearest duty pharmacy, plan a route and report an accident.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { color: BRAND_COLOR, defaultChannel: 'alerts' }],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+  ],
+};
+
+export default config;

@@ -1,0 +1,35 @@
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import { MINUTE_MS, SECOND_MS } from '@/lib/time';
+
+import { type ApiResult, unwrapResult } from './client';
+import type { Topic } from './types';
+
+/** The WebSocket announces changes at once; polling covers the time when it is disconnected. */
+const POLLING_INTERVALS_MS: Record<Topic, number> = {
+  routes: MINUTE_MS,
+  route_history: 5 * MINUTE_MS,
+  incidents: MINUTE_MS,
+};
+
+const RECOVERY_INTERVAL_MS = 5 * SECOND_MS;
+
+export function createListQuery<T>(
+  queryKey: readonly [Topic, ...string[]],
+  fetchList: () => Promise<ApiResult<T>>,
+) {
+  return queryOptions({
+    queryKey,
+    queryFn: async () => unwrapResult(await fetchList()),
+    refetchInterval: (query) =>
+      query.state.status === 'error' ? RECOVERY_INTERVAL_MS : POLLING_INTERVALS_MS[queryKey[0]],
+    gcTime: Infinity,
+    meta: { isList: true },
+  });
+}
+
+/** Fetches and polls only while the calling screen is visible. */
+export function useListQuery<T>(options: ReturnType<typeof createListQuery<T>>): UseQueryResult<T> {
+  return useQuery({ ...options, subscribed: useIsFocused() });
+}

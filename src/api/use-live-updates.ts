@@ -1,0 +1,58 @@
+import { useEffect } from 'react';
+import * as v from 'valibot';
+
+import { SECOND_MS } from '@/lib/time';
+import { useIsForeground } from '@/lib/use-is-foreground';
+import { useServices } from '@/services';
+
+import type { Backend } from './backend';
+import { useIsOnline } from './use-freshness';
+
+const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
+
+const messageSchema = v.pipe(v.string(), v.parseJson(), v.object({ feed: v.string() }));
+
+function connectToUpdates({ baseUrl, queryClient }: Backend): () => void {
+  let socket: WebSocket;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let reconnectDelayMs = SECOND_MS;
+
+  function openSocket(): void {
+    socket = new WebSocket(`${baseUrl.replace(/^http/i, 'ws')}/updates`);
+    socket.onopen = () => {
+      reconnectDelayMs = SECOND_MS;
+      // Changes are not announced again after a disconnection.
+      void queryClient.invalidateQueries(
+        { predicate: (query) => query.meta?.isList === true },
+        { cancelRefetch: false },
+      );
+    };
+    socket.onmessage = (event) => {
+      const message = v.safeParse(messageSchema, event.data);
+      if (message.success) void queryClient.invalidateQueries({ queryKey: [message.output.feed] });
+    };
+    socket.onclose = () => {
+      reconnectTimer = setTimeout(openSocket, reconnectDelayMs);
+      reconnectDelayMs = Math.min(2 * reconnectDelayMs, MAX_RECONNECT_DELAY_MS);
+    };
+  }
+
+  openSocket();
+  return () => {
+    clearTimeout(reconnectTimer);
+    socket.onclose = null;
+    socket.close();
+  };
+}
+
+/** Refetches a visible list when the server announces a change. Disconnects in the background. */
+export function useLiveUpdates(): void {
+  const { backend } = useServices();
+  const isForeground = useIsForeground();
+  const isOnline = useIsOnline();
+
+  useEffect(
+    () => (isForeground && isOnline ? connectToUpdates(backend) : undefined),
+    [backend, isForeground, isOnline],
+  );
+}

@@ -1,0 +1,124 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { corners, createThemedStyles, floatingShadow, spacing } from '@/theme';
+
+import { Touchable } from './touchable';
+
+const COLLAPSED_HEIGHT = 68;
+const RESTING_INDEX = 1;
+const EXPANDED_INDEX = 2;
+/** The distances from the top of the screen between which the controls fade in. */
+const CONTROLS_FADE_RANGE = { start: 180, length: 60 };
+
+interface MapSheetProps {
+  /** The height at which the sheet opens, without the bottom inset. */
+  restingHeight: number;
+  /** Floats on the map, and follows the sheet's top edge. */
+  controls?: ReactNode;
+  /** Stays visible when the sheet is collapsed. */
+  header: ReactNode;
+  children: ReactNode;
+  /** Receives the height of the map that is covered, with the inset, while the map is in view. */
+  onCoveredHeightChange?: (height: number) => void;
+}
+
+/** A draggable, scrolling sheet over a full-screen map. */
+export function MapSheet({
+  restingHeight,
+  controls,
+  header,
+  children,
+  onCoveredHeightChange,
+}: MapSheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [index, setIndex] = useState(RESTING_INDEX);
+  const sheetTop = useSharedValue(0);
+  const heights = [COLLAPSED_HEIGHT + insets.bottom, restingHeight + insets.bottom];
+
+  const controlsStyle = useAnimatedStyle(() => {
+    const opacity = Math.min(
+      1,
+      Math.max(0, (sheetTop.get() - CONTROLS_FADE_RANGE.start) / CONTROLS_FADE_RANGE.length),
+    );
+    // Invisible controls stay off screen, where they cannot be pressed.
+    return { opacity, transform: [{ translateY: opacity > 0 ? sheetTop.get() : 0 }] };
+  });
+
+  function handleChange(nextIndex: number): void {
+    setIndex(nextIndex);
+    const height = heights[nextIndex];
+    if (height !== undefined) onCoveredHeightChange?.(height);
+  }
+
+  return (
+    <>
+      <Animated.View style={[styles.controls, controlsStyle]}>{controls}</Animated.View>
+      <BottomSheet
+        // An accessible sheet would be one element, and hide its rows from VoiceOver.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        index={index}
+        snapPoints={[...heights, '100%']}
+        topInset={insets.top + spacing.sm}
+        enableDynamicSizing={false}
+        animateOnMount={false}
+        animatedPosition={sheetTop}
+        handleComponent={null}
+        backgroundComponent={null}
+        style={styles.sheet}
+        onChange={handleChange}
+      >
+        <View style={styles.header}>
+          {header}
+          <Touchable
+            accessibilityLabel={t('common.resizeSheet')}
+            aria-expanded={index === EXPANDED_INDEX}
+            onPress={() => setIndex(index === RESTING_INDEX ? EXPANDED_INDEX : RESTING_INDEX)}
+            style={styles.handle}
+          >
+            <View style={styles.handleBar} />
+          </Touchable>
+        </View>
+        <BottomSheetScrollView
+          contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+        >
+          {children}
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  controls: { position: 'absolute', right: 0, bottom: '100%', left: 0, pointerEvents: 'box-none' },
+  sheet: {
+    ...corners.sheet,
+    ...floatingShadow,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    backgroundColor: colors.surface,
+  },
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.xl, paddingBottom: spacing.md },
+  handle: {
+    position: 'absolute',
+    top: 0,
+    alignSelf: 'center',
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+  },
+  handleBar: {
+    ...corners.pill,
+    width: 36,
+    height: 5,
+    opacity: 0.4,
+    backgroundColor: colors.textSecondary,
+  },
+}));

@@ -1,0 +1,59 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { type Ref, useState } from 'react';
+import { RefreshControl, ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing, useTheme } from '@/theme';
+
+export interface ScreenScrollViewProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+  /** Adds pull to refresh, which refetches every query of the visible screen. */
+  isRefreshable?: boolean;
+}
+
+/** A screen's column of cards. It clears the home indicator and the keyboard. */
+export function ScreenScrollView({
+  isRefreshable,
+  contentContainerStyle,
+  ...props
+}: ScreenScrollViewProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const queryClient = useQueryClient();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshQueries(): Promise<void> {
+    setIsRefreshing(true);
+    await queryClient.refetchQueries({ type: 'active' });
+    setIsRefreshing(false);
+  }
+
+  return (
+    <ScrollView
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: insets.bottom + spacing.lg },
+        contentContainerStyle,
+      ]}
+      refreshControl={
+        isRefreshable ? (
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={() => void refreshQueries()}
+            tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.surfaceRaised}
+          />
+        ) : undefined
+      }
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

@@ -1,0 +1,123 @@
+import { defineMessages } from '../define-messages';
+
+export const common = defineMessages({
+  tr: {
+    tabs: {
+      home: 'Ana Sayfa',
+      traffic: 'Trafik',
+      flights: 'Uçuşlar',
+      plateaus: 'Yaylalar',
+      more: 'Daha Fazla',
+    },
+    actions: {
+      retry: 'Tekrar dene',
+      cancel: 'Vazgeç',
+      close: 'Kapat',
+      back: 'Geri',
+      openSettings: 'Ayarları aç',
+      clearSearch: 'Aramayı temizle',
+    },
+    units: {
+      minuteSymbol: 'dk',
+      minutes: '{{value}} dk',
+      metres: '{{value, number}} m',
+      kilometres: '{{value, number}} km',
+    },
+    age: {
+      now: 'az önce',
+      minutes: '{{count}} dk önce',
+      hours: '{{count}} sa önce',
+      days: '{{count}} gün önce',
+    },
+    freshness: {
+      live: 'Canlı · {{age}}',
+      stale: 'Güncel değil · {{age}}',
+      noData: 'Veri yok',
+      offline: 'Bağlantı yok',
+      unreachable: 'Sunucuya ulaşılamıyor',
+      outdated: 'Yeni veri gelmiyor',
+      shownAsOf: '{{time}} itibarıyla son durum gösteriliyor.',
+    },
+    resizeSheet: 'Listeyi büyüt ya da küçült',
+    loading: 'Yükleniyor',
+    loadError: {
+      title: 'Bilgiler alınamadı',
+      offline: 'İnternet bağlantınızı kontrol edip tekrar deneyin.',
+      unreachable: 'Sunucuya şu an ulaşılamıyor.',
+    },
+    notFound: {
+      title: 'Sayfa bulunamadı',
+      message: 'Bu bağlantı eski ya da hatalı olabilir.',
+      action: 'Ana sayfaya dön',
+    },
+    crash: {
+      title: 'Bir şeyler ters gitti',
+      message: 'Ayarlarınız ve favorileriniz yerinde duruyor.',
+    },
+    location: {
+      own: 'Konumum',
+      denied: 'Konum izni kapalı.',
+      unavailable: 'Konumunuz bulunamadı. Telefonun konumu açık mı?',
+    },
+    mapUnavailable: 'Harita bu cihazda kullanılamıyor',
+    saveFailed: 'Değişiklik kaydedilemedi. Telefonda yer açıp tekrar deneyin.',
+  },
+  en: {
+    tabs: {
+      home: 'Home',
+      traffic: 'Traffic',
+      flights: 'Flights',
+      plateaus: 'Plateaus',
+      more: 'More',
+    },
+    actions: {
+      retry: 'Try again',
+      cancel: 'Cancel',
+      close: 'Close',
+      back: 'Back',
+      openSettings: 'Open settings',
+      clearSearch: 'Clear search',
+    },
+    units: {
+      minuteSymbol: 'min',
+      minutes: '{{value}} min',
+      metres: '{{value, number}} m',
+      kilometres: '{{value, number}} km',
+    },
+    age: {
+      now: 'just now',
+      minutes: '{{count}} min ago',
+      hours: '{{count}} h ago',
+      days: '{{count}} d ago',
+    },
+    freshness: {
+      live: 'Live · {{age}}',
+      stale: 'Out of date · {{age}}',
+      noData: 'No data',
+      offline: 'No connection',
+      unreachable: 'Can’t reach the server',
+      outdated: 'No new data is arriving',
+      shownAsOf: 'Showing the situation as of {{time}}.',
+    },
+    resizeSheet: 'Expand or shrink the list',
+    loading: 'Loading',
+    loadError: {
+      title: 'Couldn’t load this',
+      offline: 'Check your internet connection and try again.',
+      unreachable: 'The server can’t be reached right now.',
+    },
+    notFound: {
+      title: 'Page not found',
+      message: 'This link may be old or mistyped.',
+      action: 'Go to Home',
+    },
+    crash: { title: 'Something went wrong', message: 'Your settings and favourites are safe.' },
+    location: {
+      own: 'My location',
+      denied: 'Location access is off.',
+      unavailable: 'Couldn’t find your location. Is the phone’s location on?',
+    },
+    mapUnavailable: 'The map isn’t available on this device',
+    saveFailed: 'Couldn’t save the change. Free up some space and try again.',
+  },
+});

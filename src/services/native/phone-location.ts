@@ -1,0 +1,35 @@
+import * as Linking from 'expo-linking';
+import * as Location from 'expo-location';
+
+import type { Position } from '@/lib/geometry';
+import { MINUTE_MS, SECOND_MS } from '@/lib/time';
+
+import type { LocationService } from '../location';
+
+const FIX_TIMEOUT_MS = 15 * SECOND_MS;
+const LAST_KNOWN_MAX_AGE_MS = 5 * MINUTE_MS;
+
+function convertLocation({ coords }: Location.LocationObject): Position {
+  return { lat: coords.latitude, lng: coords.longitude };
+}
+
+export const phoneLocation: LocationService = {
+  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
+  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  async getLastKnownPosition() {
+    const location = await Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS });
+    return location && convertLocation(location);
+  },
+  getCurrentPosition: () =>
+    new Promise((resolve, reject) => {
+      // expo-location has no timeout, and can wait indefinitely indoors.
+      const timer = setTimeout(
+        () => reject(new Error(`No position fix within ${FIX_TIMEOUT_MS} ms`)),
+        FIX_TIMEOUT_MS,
+      );
+      void Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
+        .then((location) => resolve(convertLocation(location)), reject)
+        .finally(() => clearTimeout(timer));
+    }),
+  openSettings: () => void Linking.openSettings(),
+};

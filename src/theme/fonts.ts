@@ -1,0 +1,10 @@
+// The package root would bundle all 18 weights.
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { loadAsync } from 'expo-font';
+
+export function loadFonts(): Promise<void> {
+  return loadAsync({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font });
+}
