@@ -1,0 +1,14 @@
+import { IllustratedScreen } from '@/components/illustrated-screen';
+
+import { HomeHeader } from './home-header';
+import { WorstRoutesCard } from './worst-routes-card';
+
+/** Each card loads its own data, so that one failure leaves the others alone. */
+export function HomeScreen() {
+  return (
+    <IllustratedScreen isRefreshable>
+      <HomeHeader />
+      <WorstRoutesCard />
+    </IllustratedScreen>
+  );
+}

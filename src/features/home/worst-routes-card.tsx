@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Card, SeparatedRows } from '@/components/card';
+import { ListRow } from '@/components/list-row';
+import { QueryContent } from '@/components/query-content';
+import { SkeletonRows } from '@/components/skeleton';
+import { StaleBanner } from '@/components/stale-banner';
+import { RouteRow } from '@/features/routes/route-row';
+import { useRoutes } from '@/features/routes/use-routes';
+
+const ROUTE_COUNT = 3;
+
+export function WorstRoutesCard() {
+  const { t } = useTranslation();
+  const { query, freshness } = useRoutes();
+  return (
+    <>
+      <Card>
+        <ListRow
+          icon="car"
+          title={t('home.worstRoutes')}
+          onPress={() => router.navigate('/traffic')}
+        />
+        <QueryContent query={query} skeleton={<SkeletonRows rowCount={ROUTE_COUNT} />}>
+          {({ items }) => (
+            <SeparatedRows>
+              {items.slice(0, ROUTE_COUNT).map((route) => (
+                <RouteRow key={route.id} route={route} />
+              ))}
+            </SeparatedRows>
+          )}
+        </QueryContent>
+      </Card>
+      <StaleBanner freshness={freshness} />
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatAge } from '@/i18n/format';
+import { useNow } from '@/lib/use-now';
+
+import { getFlowLevel, getRouteMinutes, hasFreshReading, type Route } from './route-rules';
+import { formatDirection } from './route-text';
+import { TravelTimeRow } from './travel-time-row';
+
+export function RouteRow({ route }: { route: Route }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  // One route can be stale while the list is live.
+  const staleAge =
+    route.updatedAt && !hasFreshReading(route, now) ? formatAge(route.updatedAt, now, t) : null;
+  return (
+    <TravelTimeRow
+      routeId={route.id}
+      title={route.name}
+      subtitle={[formatDirection(route), staleAge].filter(Boolean).join(' · ')}
+      level={getFlowLevel(route, now)}
+      badgeLabel={t(`routes.level.${route.level ?? 'unknown'}`)}
+      minutes={getRouteMinutes(route)}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildList } from '@test/builders/list';
+import { buildRoute } from '@test/builders/route';
+import { getTimestampMinutesAgo } from '@test/clock';
+import { renderApp } from '@test/render-app';
+
+function buildPoint(minutesAgo, currentMin) {
+  return { routeId: 'coastal-westbound', time: getTimestampMinutesAgo(minutesAgo), currentMin };
+}
+
+function renderHistory(points) {
+  return renderApp('/routes/coastal-westbound', {
+    isPremium: true,
+    responses: {
+      'GET /routes': buildList([buildRoute()]),
+      'GET /routes/coastal-westbound/history': buildList(points),
+    },
+  });
+}
+
+it('rests the scrubber on the latest reading', async () => {
+  await renderHistory([buildPoint(61, 12), buildPoint(1, 18)]);
+
+  expect(await screen.findByText('17:41 · 18 dk')).toBeOnTheScreen();
+});
+
+it('moves the scrubber by an hour for a screen reader', async () => {
+  await renderHistory([buildPoint(61, 12), buildPoint(30, 15), buildPoint(1, 18)]);
+
+  fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
+
+  expect(screen.getByText('16:41 · 12 dk')).toBeOnTheScreen();
+});
+
+it('does not present the readings of yesterday as today', async () => {
+  await renderHistory([buildPoint(18 * 60, 12)]);
+
+  expect(await screen.findByText('Bugün henüz ölçüm yok')).toBeOnTheScreen();
+});

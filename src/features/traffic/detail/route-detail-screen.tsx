@@ -1,0 +1,66 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { useFreshness } from '@/api/use-freshness';
+import { NotFoundScreen } from '@/components/not-found-screen';
+import { QueryContent } from '@/components/query-content';
+import { SegmentedControl } from '@/components/segmented-control';
+import { Skeleton, SkeletonBlock } from '@/components/skeleton';
+import { StackScreen } from '@/components/stack-screen';
+import { StaleBanner } from '@/components/stale-banner';
+import { findRoadRoutes, TRAFFIC_STALE_AFTER_MS } from '@/features/routes/route-rules';
+import { formatDirection } from '@/features/routes/route-text';
+import { useRoutes } from '@/features/routes/use-routes';
+import { corners, MIN_TOUCH_SIZE, spacing } from '@/theme';
+
+import { HistoryCard } from './history-card';
+import { RoadIncidentsCard } from './road-incidents-card';
+import { RouteSummaryCard } from './route-summary-card';
+import { ShareRouteButton } from './share-route-button';
+
+export function RouteDetailScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { query, routes } = useRoutes();
+  const route = routes.find((candidate) => candidate.id === id.toLowerCase());
+  const freshness = useFreshness(query, route?.updatedAt, TRAFFIC_STALE_AFTER_MS);
+
+  if (!query.data) {
+    return (
+      <StackScreen title="">
+        <QueryContent query={query} skeleton={<RouteDetailSkeleton />}>
+          {() => null}
+        </QueryContent>
+      </StackScreen>
+    );
+  }
+  if (!route) return <NotFoundScreen />;
+
+  const roadRoutes = findRoadRoutes(routes, route.roadId);
+  return (
+    <StackScreen title={route.name} headerAction={<ShareRouteButton route={route} />} isRefreshable>
+      {roadRoutes.length > 1 && (
+        <SegmentedControl
+          options={roadRoutes.map((option) => ({
+            value: option.id,
+            label: formatDirection(option),
+          }))}
+          value={route.id}
+          onChange={(routeId) => router.setParams({ id: routeId })}
+        />
+      )}
+      <StaleBanner freshness={freshness} />
+      <RouteSummaryCard route={route} freshness={freshness} />
+      <HistoryCard key={route.id} route={route} />
+      <RoadIncidentsCard roadRoutes={roadRoutes} />
+    </StackScreen>
+  );
+}
+
+function RouteDetailSkeleton() {
+  return (
+    <Skeleton style={{ gap: spacing.md }}>
+      <SkeletonBlock height={MIN_TOUCH_SIZE} style={corners.button} />
+      <SkeletonBlock height={300} style={corners.card} />
+      <SkeletonBlock height={200} style={corners.card} />
+    </Skeleton>
+  );
+}

@@ -1,0 +1,129 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Freshness } from '@/api/freshness';
+import { Badge } from '@/components/badge';
+import { Card, CardBody } from '@/components/card';
+import { FreshnessPill } from '@/components/freshness-pill';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { buildRouteLines } from '@/features/routes/route-lines';
+import {
+  getFlowLevel,
+  getRouteMinutes,
+  LEVEL_TEXT_COLORS,
+  type Route,
+} from '@/features/routes/route-rules';
+import { formatDistance } from '@/i18n/format';
+import { computeBounds, toPosition } from '@/lib/geometry';
+import { useNow } from '@/lib/use-now';
+import { useServices } from '@/services';
+import type { MapMarker } from '@/services/map-view';
+import { spacing } from '@/theme';
+
+import { FlowStrip } from './flow-strip';
+
+const MAP_PADDING = { top: 20, right: 24, bottom: 20, left: 24 };
+const TREND_ICONS = {
+  rising: 'trending-up',
+  falling: 'trending-down',
+  steady: 'arrow-forward',
+} as const;
+
+interface RouteSummaryCardProps {
+  route: Route;
+  freshness: Freshness;
+}
+
+export function RouteSummaryCard({ route, freshness }: RouteSummaryCardProps) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const minutes = getRouteMinutes(route);
+  const levelLabel = t(`routes.level.${route.level ?? 'unknown'}`);
+  return (
+    <Card>
+      <RouteMap route={route} />
+      <CardBody>
+        <View>
+          <View style={styles.line}>
+            <Text variant="headline" isTabular>
+              {minutes?.current ?? '–'}
+              <Text
+                variant="section"
+                color="textSecondary"
+                style={styles.unit}
+              >{` ${t('common.units.minuteSymbol')}`}</Text>
+            </Text>
+            <View style={styles.level}>
+              <Badge
+                color={LEVEL_TEXT_COLORS[getFlowLevel(route, now)]}
+                label={
+                  minutes?.delay
+                    ? `${levelLabel} · ${t('routes.delay', { minutes: minutes.delay })}`
+                    : levelLabel
+                }
+              />
+              {route.trend && freshness.status === 'live' && (
+                <View style={styles.line}>
+                  <Icon name={TREND_ICONS[route.trend]} size={14} color="textSecondary" />
+                  <Text variant="footnote" color="textSecondary">
+                    {t(`traffic.detail.trend.${route.trend}`)}
+                  </Text>
+                </View>
+              )}
+            </View>
+          </View>
+          <View style={styles.line}>
+            <Text variant="caption" color="textSecondary">
+              {t('traffic.detail.normal', {
+                minutes: Math.round(route.normalMin),
+                length: formatDistance(route.lengthM, t),
+              })}
+            </Text>
+            {minutes && <FreshnessPill freshness={freshness} />}
+          </View>
+        </View>
+        <FlowStrip route={route} />
+      </CardBody>
+    </Card>
+  );
+}
+
+function RouteMap({ route }: { route: Route }) {
+  const { t } = useTranslation();
+  const { MapView } = useServices();
+  const now = useNow();
+  const bounds = useMemo(() => computeBounds(route.polyline.map(toPosition)), [route.polyline]);
+  const destinationMarkers = route.polyline.slice(-1).map((point): MapMarker => ({
+    id: 'destination',
+    position: toPosition(point),
+    appearance: { kind: 'pin', icon: 'flag', color: 'brand' },
+    accessibilityLabel: route.junctions.at(-1)?.name ?? route.name,
+  }));
+  return (
+    <View style={styles.map}>
+      <MapView
+        isStatic
+        accessibilityLabel={t('traffic.detail.map', { name: route.name })}
+        focus={bounds}
+        padding={MAP_PADDING}
+        lines={buildRouteLines(route, now, { width: 5 })}
+        markers={destinationMarkers}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 150, pointerEvents: 'none' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  unit: { letterSpacing: 0 },
+  level: { alignItems: 'flex-end', gap: spacing.xs },
+});

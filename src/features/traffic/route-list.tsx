@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Freshness } from '@/api/freshness';
+import { Card, SeparatedRows, Separator } from '@/components/card';
+import { FreshnessPill } from '@/components/freshness-pill';
+import { IconButton } from '@/components/icon-button';
+import { QueryContent } from '@/components/query-content';
+import { SectionHeader } from '@/components/section-header';
+import { SkeletonRows } from '@/components/skeleton';
+import { StaleBanner } from '@/components/stale-banner';
+import { RouteRow } from '@/features/routes/route-row';
+import { useRoutes } from '@/features/routes/use-routes';
+import { spacing, useTheme } from '@/theme';
+
+interface RouteListHeaderProps {
+  freshness: Freshness;
+  /** The row of the item that is selected on the map. */
+  selectedRow: ReactNode;
+  onClearSelection: () => void;
+}
+
+export function RouteListHeader({
+  freshness,
+  selectedRow,
+  onClearSelection,
+}: RouteListHeaderProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.header}>
+      {selectedRow !== null && (
+        <>
+          <SectionHeader
+            title={t('traffic.selection.title')}
+            accessory={
+              <IconButton
+                icon="close"
+                accessibilityLabel={t('traffic.selection.clear')}
+                onPress={onClearSelection}
+              />
+            }
+          />
+          <Card style={[styles.selection, { borderColor: colors.accent }]}>{selectedRow}</Card>
+        </>
+      )}
+      <SectionHeader
+        title={t('traffic.listTitle')}
+        accessory={<FreshnessPill freshness={freshness} />}
+      />
+    </View>
+  );
+}
+
+export function RouteList() {
+  const { t } = useTranslation();
+  const { query, freshness } = useRoutes();
+  return (
+    <>
+      <StaleBanner freshness={freshness} style={styles.banner} />
+      <Separator />
+      <QueryContent query={query} skeleton={<SkeletonRows rowCount={6} />}>
+        {({ items }) => (
+          <View role="group" accessibilityLabel={t('traffic.listTitle')}>
+            <SeparatedRows>
+              {items.map((route) => (
+                <RouteRow key={route.id} route={route} />
+              ))}
+            </SeparatedRows>
+          </View>
+        )}
+      </QueryContent>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, marginVertical: -spacing.xs },
+  selection: { borderWidth: 1.5 },
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+});

@@ -1,0 +1,132 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Chip } from '@/components/chip';
+import { MapSheet } from '@/components/map-sheet';
+import { buildIncidentMarker } from '@/features/incidents/incident-display';
+import { IncidentRow } from '@/features/incidents/incident-row';
+import { useIncidents } from '@/features/incidents/use-incidents';
+import { CITY_CENTRE_BOUNDS } from '@/features/routes/city-bounds';
+import { RouteRow } from '@/features/routes/route-row';
+import { useRoutes } from '@/features/routes/use-routes';
+import { computeBounds, type Position, toPosition } from '@/lib/geometry';
+import type { MapMarker } from '@/services/map-view';
+import { spacing } from '@/theme';
+
+import { FlowLegend } from './map/flow-legend';
+import { MapControls } from './map/map-controls';
+import { TrafficMap } from './map/traffic-map';
+import { RouteList, RouteListHeader } from './route-list';
+
+const SHEET_HEIGHT_FRACTION = 0.4;
+const TOP_OVERLAY_HEIGHT = 92;
+/** Keeps the map provider's logo and legal link above the floating buttons. */
+const CONTROLS_HEIGHT = 56;
+const USER_FOCUS_RADIUS_M = 900;
+
+export function TrafficScreen() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const sheetHeight = useWindowDimensions().height * SHEET_HEIGHT_FRACTION;
+  const { routes, freshness } = useRoutes();
+  const { incidents } = useIncidents();
+  const [focus, setFocus] = useState(CITY_CENTRE_BOUNDS);
+  const [coveredHeight, setCoveredHeight] = useState(sheetHeight + insets.bottom);
+  const [selectedId, setSelectedId] = useState<string>();
+  const [areIncidentsShown, setAreIncidentsShown] = useState(true);
+  const [userPosition, setUserPosition] = useState<Position>();
+
+  const shownIncidents = areIncidentsShown ? incidents : [];
+  const selectedRoute = routes.find(({ id }) => id === selectedId);
+  const selectedIncident = shownIncidents.find(({ id }) => id === selectedId);
+
+  const markers: MapMarker[] = shownIncidents.map((incident) =>
+    buildIncidentMarker(incident, routes, t),
+  );
+  if (userPosition) {
+    markers.push({
+      id: 'user',
+      position: userPosition,
+      appearance: { kind: 'dot', color: 'accent' },
+      accessibilityLabel: t('common.location.own'),
+    });
+  }
+
+  function fitAllRoutes(): void {
+    if (routes.length > 0)
+      setFocus(computeBounds(routes.flatMap((route) => route.polyline.map(toPosition))));
+  }
+
+  function showUserPosition(position: Position): void {
+    setUserPosition(position);
+    setFocus(computeBounds([position], USER_FOCUS_RADIUS_M));
+  }
+
+  function renderSelectedRow(): ReactNode {
+    if (selectedRoute) return <RouteRow route={selectedRoute} />;
+    if (selectedIncident) return <IncidentRow incident={selectedIncident} routes={routes} />;
+    return null;
+  }
+
+  return (
+    <View style={styles.screen}>
+      <TrafficMap
+        routes={routes}
+        selectedRoute={selectedRoute}
+        markers={markers}
+        focus={focus}
+        padding={{
+          top: insets.top + TOP_OVERLAY_HEIGHT,
+          right: spacing.lg,
+          bottom: coveredHeight + CONTROLS_HEIGHT,
+          left: spacing.lg,
+        }}
+        onSelect={setSelectedId}
+      />
+      <View style={[styles.topOverlay, { top: insets.top }]}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        >
+          <Chip
+            role="checkbox"
+            icon="warning"
+            label={[t('traffic.incidentLayer'), incidents.length].filter(Boolean).join(' ')}
+            isFloating
+            isSelected={areIncidentsShown}
+            onPress={() => setAreIncidentsShown(!areIncidentsShown)}
+          />
+        </ScrollView>
+        <FlowLegend />
+      </View>
+      <MapSheet
+        restingHeight={sheetHeight}
+        controls={<MapControls onFitAll={fitAllRoutes} onLocate={showUserPosition} />}
+        header={
+          <RouteListHeader
+            freshness={freshness}
+            selectedRow={renderSelectedRow()}
+            onClearSelection={() => setSelectedId(undefined)}
+          />
+        }
+        onCoveredHeightChange={setCoveredHeight}
+      >
+        <RouteList />
+      </MapSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  topOverlay: { position: 'absolute', right: 0, left: 0, pointerEvents: 'box-none' },
+  chips: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: 6,
+  },
+});
