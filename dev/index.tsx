@@ -1,0 +1,41 @@
+import { registerRootComponent } from 'expo';
+import { type ComponentType, lazy, Suspense } from 'react';
+import { Platform } from 'react-native';
+
+import { createBackend } from '@/api/backend';
+import { Root } from '@/root';
+import type { Services } from '@/services';
+import { applySystemTheme } from '@/services/native/system-theme';
+import { storageCredentialStore } from '@test/fakes/credential-store';
+
+import { serverUrl } from './addresses';
+import { standInLocation } from './services/stand-in-location';
+
+const isBrowser = Platform.OS === 'web';
+
+/** Defers the import, because each implementation fails to load on the other platform. */
+function createLazyComponent<Props extends object>(
+  loadComponent: () => Promise<ComponentType<Props>>,
+): ComponentType<Props> {
+  const Component = lazy(async () => ({ default: await loadComponent() })) as ComponentType<Props>;
+  return function LazyComponent(props) {
+    return (
+      <Suspense>
+        <Component {...props} />
+      </Suspense>
+    );
+  };
+}
+
+const services: Services = {
+  backend: createBackend(serverUrl, storageCredentialStore),
+  location: standInLocation,
+  MapView: createLazyComponent(async () =>
+    isBrowser
+      ? (await import('./map/leaflet-map-view')).LeafletMapView
+      : (await import('@/services/native/phone-map-view')).PhoneMapView,
+  ),
+  applySystemTheme: isBrowser ? () => undefined : applySystemTheme,
+};
+
+registerRootComponent(() => <Root services={services} />);
