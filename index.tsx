@@ -1,11 +1,15 @@
 import { registerRootComponent } from 'expo';
 
 import { createBackend } from '@/api/backend';
+import { PremiumAdBanner } from '@/features/premium/premium-ad-banner';
 import { Root } from '@/root';
 import type { Services } from '@/services';
 import { phoneLocation } from '@/services/native/phone-location';
 import { PhoneMapView } from '@/services/native/phone-map-view';
+import { phonePush } from '@/services/native/phone-push';
+import { PhoneTimePicker } from '@/services/native/phone-time-picker';
 import { secureCredentialStore } from '@/services/native/secure-credential-store';
+import { storeBilling } from '@/services/native/store-billing';
 import { applySystemTheme } from '@/services/native/system-theme';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -13,7 +17,11 @@ if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle w
 
 const services: Services = {
   backend: createBackend(apiUrl, secureCredentialStore),
+  billing: storeBilling,
   location: phoneLocation,
+  push: phonePush,
+  AdSlot: PremiumAdBanner,
+  TimePicker: PhoneTimePicker,
   MapView: PhoneMapView,
   applySystemTheme,
 };

@@ -3,13 +3,17 @@ import { type ComponentType, lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
 
 import { createBackend } from '@/api/backend';
+import { PremiumAdBanner } from '@/features/premium/premium-ad-banner';
 import { Root } from '@/root';
 import type { Services } from '@/services';
 import { applySystemTheme } from '@/services/native/system-theme';
 import { storageCredentialStore } from '@test/fakes/credential-store';
 
 import { serverUrl } from './addresses';
+import { RecordedPushOverlay } from './services/recorded-push-overlay';
+import { standInBilling } from './services/stand-in-billing';
 import { standInLocation } from './services/stand-in-location';
+import { standInPush } from './services/stand-in-push';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -29,7 +33,15 @@ function createLazyComponent<Props extends object>(
 
 const services: Services = {
   backend: createBackend(serverUrl, storageCredentialStore),
+  billing: standInBilling,
   location: standInLocation,
+  push: standInPush,
+  AdSlot: PremiumAdBanner,
+  TimePicker: createLazyComponent(async () =>
+    isBrowser
+      ? (await import('./services/browser-time-picker')).BrowserTimePicker
+      : (await import('@/services/native/phone-time-picker')).PhoneTimePicker,
+  ),
   MapView: createLazyComponent(async () =>
     isBrowser
       ? (await import('./map/leaflet-map-view')).LeafletMapView
@@ -38,4 +50,9 @@ const services: Services = {
   applySystemTheme: isBrowser ? () => undefined : applySystemTheme,
 };
 
-registerRootComponent(() => <Root services={services} />);
+registerRootComponent(() => (
+  <>
+    <Root services={services} />
+    <RecordedPushOverlay />
+  </>
+));

@@ -17,6 +17,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
 jest.mock('expo-haptics');
+jest.mock('expo-video', () => jest.requireActual('./fakes/expo-video'));
 jest.mock('react-native-screens', () => jest.requireActual('./fakes/native-screens').nativeScreens);
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'tr' }] }));
 jest.mock('expo-network', () => ({

@@ -4,10 +4,17 @@ import cors from 'cors';
 import express, { type ErrorRequestHandler } from 'express';
 import * as v from 'valibot';
 
+import { createAircraftRouter } from './aircraft';
+import { createBillingRouter } from './billing';
+import { createCameraRouter } from './cameras';
 import { createFeedModeRouter } from './feed-modes';
+import { createFlightRouter } from './flights';
 import { createIncidentRouter } from './incidents';
 import { createLocationRouter } from './location';
+import { createPharmacyRouter } from './pharmacies';
+import { createPushGatewayRouter } from './push-gateway';
 import { createTrafficRouter } from './traffic';
+import { createWeatherRouter } from './weather';
 import { type HttpServer, startHttpServer } from '../../scripts/http-server';
 
 const handleValidationError: ErrorRequestHandler = (error, _request, response, next) => {
@@ -28,6 +35,13 @@ export function startStandIn(host: string, port: number): Promise<HttpServer> {
     createLocationRouter(),
     createTrafficRouter(),
     createIncidentRouter(),
+    createCameraRouter(),
+    createBillingRouter(),
+    createPharmacyRouter(),
+    createFlightRouter(),
+    createAircraftRouter(),
+    createWeatherRouter(),
+    createPushGatewayRouter(),
   );
   app.use(handleValidationError);
   return startHttpServer(app, host, port);

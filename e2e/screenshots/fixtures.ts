@@ -3,6 +3,7 @@ import { createInstance } from 'i18next';
 import { resources } from '@/i18n/resources';
 
 import { test as baseTest, expect } from '../fixtures';
+import { seedStore } from '../seed-store';
 
 const theme = process.env.SCREENSHOT_THEME ?? 'dark';
 const language = process.env.SCREENSHOT_LANGUAGE ?? 'tr';
@@ -16,16 +17,6 @@ i18n.init({ resources, lng: language, initAsync: false, interpolation: { escapeV
 
 /** Translates into the screenshot language, so that locators work in both languages. */
 export const { t } = i18n;
-
-/** Stores `state` as the persisted store `name` before the app starts. */
-export function seedStore(page, name, state) {
-  const entry = [`yoroz.${name}`, JSON.stringify({ state, version: 1 })];
-  return page.addInitScript(([key, value]) => localStorage.setItem(key, value), entry);
-}
-
-export function seedPremium(page) {
-  return seedStore(page, 'entitlement', { premium: true, checkedAt: new Date().toISOString() });
-}
 
 /** Waits until `readyLocator` is visible, then saves the screen. */
 export async function captureScreen(page, name, readyLocator) {

@@ -1,4 +1,5 @@
-import { captureScreen, seedPremium, t, test } from './fixtures';
+import { seedPremium } from '../seed-premium';
+import { captureScreen, t, test } from './fixtures';
 
 const SCREENS = { home: '/', traffic: '/traffic', 'route-detail': '/routes/coastal-westbound' };
 

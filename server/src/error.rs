@@ -47,6 +47,9 @@ pub enum ErrorCode {
     Unauthorized,
     NotFound,
     RateLimited,
+    ReportRateLimited,
+    OutsideProvince,
+    TooFarFromRoad,
     ServiceUnavailable,
     InternalError,
 }

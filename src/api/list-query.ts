@@ -1,7 +1,7 @@
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
-import { MINUTE_MS, SECOND_MS } from '@/lib/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/time';
 
 import { type ApiResult, unwrapResult } from './client';
 import type { Topic } from './types';
@@ -11,6 +11,12 @@ const POLLING_INTERVALS_MS: Record<Topic, number> = {
   routes: MINUTE_MS,
   route_history: 5 * MINUTE_MS,
   incidents: MINUTE_MS,
+  cameras: 2 * MINUTE_MS,
+  pharmacies: 5 * MINUTE_MS,
+  flights: 2 * MINUTE_MS,
+  aircraft: 10 * SECOND_MS,
+  plateaus: 10 * MINUTE_MS,
+  places: HOUR_MS,
 };
 
 const RECOVERY_INTERVAL_MS = 5 * SECOND_MS;

@@ -61,6 +61,9 @@
     <main></main>
     <script type="module" src="feeds.js"></script>
     <script type="module" src="location.js"></script>
+    <script type="module" src="billing.js"></script>
+    <script type="module" src="pushes.js"></script>
+    <script type="module" src="cameras.js"></script>
     <script type="module" src="routes.js"></script>
   </body>
 </html>

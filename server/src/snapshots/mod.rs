@@ -20,6 +20,12 @@ pub enum Topic {
     Routes,
     RouteHistory,
     Incidents,
+    Cameras,
+    Pharmacies,
+    Flights,
+    Aircraft,
+    Plateaus,
+    Places,
 }
 
 #[derive(Serialize, ToSchema)]

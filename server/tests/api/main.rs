@@ -3,11 +3,20 @@
 // Clippy's `allow-unwrap-in-tests` does not cover helper functions in an integration test crate.
 #![allow(clippy::unwrap_used)]
 
+mod accident_reports;
+mod aircraft;
+mod alerts;
+mod cameras;
 mod devices;
 mod feed_schedule;
+mod flights;
 mod incidents;
 mod list_responses;
 mod openapi;
+mod pharmacies;
+mod planner;
+mod plateaus;
+mod push;
 mod rate_limit;
 mod route_history;
 mod support;

@@ -12,6 +12,8 @@ import { useTranslation } from 'react-i18next';
 import { useLiveUpdates } from '@/api/use-live-updates';
 import { IconButton } from '@/components/icon-button';
 import { ToastHost } from '@/components/toast';
+import { useAlertEffects } from '@/features/alerts/use-alert-effects';
+import { useEntitlementCheck } from '@/features/premium/use-entitlement-check';
 import { type Theme, typography, useTheme } from '@/theme';
 
 import { useSaveFailureToast } from './use-save-failure-toast';
@@ -34,6 +36,8 @@ function buildNavigationTheme({ name, colors }: Theme): typeof DefaultTheme {
 /** App-wide subscriptions. They are a separate component so that they never re-render the stack. */
 function AppEffects() {
   useLiveUpdates();
+  useEntitlementCheck();
+  useAlertEffects();
   useSaveFailureToast();
   return null;
 }

@@ -22,6 +22,13 @@ const TABS = [
     icon: 'car',
     symbol: { default: 'car', selected: 'car.fill' },
   },
+  { name: 'flights', labelKey: 'flights', icon: 'airplane', symbol: 'airplane' },
+  {
+    name: 'plateaus',
+    labelKey: 'plateaus',
+    icon: 'partly-sunny',
+    symbol: { default: 'cloud.sun', selected: 'cloud.sun.fill' },
+  },
   {
     name: 'more',
     labelKey: 'more',

@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+export function createCameraRouter(): Router {
+  return Router();
+}

@@ -1,0 +1,5 @@
+use crate::features::Feature;
+
+pub fn create_feature() -> Feature {
+    Feature::default()
+}

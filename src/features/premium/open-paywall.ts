@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+
+export const BENEFITS = [
+  'no-ads',
+  'chart',
+  'routes',
+  'reminders',
+  'summaries',
+  'plateaus',
+  'cameras',
+] as const;
+
+export type Benefit = (typeof BENEFITS)[number];
+
+/** The paywall lists `benefit` first. */
+export function openPaywall(benefit?: Benefit): void {
+  router.push({ pathname: '/premium', params: { benefit } });
+}

@@ -1,0 +1,3 @@
+export function PhoneTimePicker() {
+  return null;
+}
