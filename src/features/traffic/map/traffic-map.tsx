@@ -6,7 +6,8 @@ import { useNow } from '@/lib/use-now';
 import { useServices } from '@/services';
 import type { MapMarker, MapViewProps } from '@/services/map-view';
 
-import { buildTimeLabels, buildTrafficLines, quantiseScale } from './traffic-overlays';
+import { buildTimeLabels } from './time-labels';
+import { buildTrafficLines, quantiseScale } from './traffic-lines';
 
 /** The approximate scale of the first view, used until the map reports its own. */
 const INITIAL_METRES_PER_POINT = quantiseScale(20);

@@ -3,7 +3,8 @@ import { measureDistanceM, toPosition } from '@/lib/geometry';
 import { buildOppositeRoute, buildRoute } from '@test/builders/route';
 import { START_TIME } from '@test/clock';
 
-import { buildTimeLabels, buildTrafficLines } from './traffic-overlays';
+import { buildTimeLabels } from './time-labels';
+import { buildTrafficLines } from './traffic-lines';
 
 function buildState(overrides = {}) {
   return {
