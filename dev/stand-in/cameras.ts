@@ -1,5 +1,0 @@
-import { Router } from 'express';
-
-export function createCameraRouter(): Router {
-  return Router();
-}

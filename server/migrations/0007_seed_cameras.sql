@@ -1,0 +1,26 @@
+-- A position is that of the site in view, not a surveyed camera mount.
+
+INSERT INTO cameras (id, name, category, lat, lng, poster_id, default_rank) VALUES
+    ('meydan', 'Meydan', 'centre', 41.00574, 39.73111, 'square', 1),
+    ('uzungol', 'Uzungöl', 'tourist', 40.61933, 40.29939, 'lake', 2),
+    ('ganita', 'Ganita', 'coast', 41.0087, 39.731, 'harbour', 3),
+    ('boztepe', 'Boztepe', 'tourist', 40.99864, 39.73194, 'panorama', 4),
+    ('ayasofya', 'Ayasofya', 'tourist', 41.00445, 39.69685, 'landmark', 5),
+    ('degirmendere', 'Değirmendere', 'centre', 40.99776, 39.7469, 'junction', 6),
+    ('akyazi', 'Akyazı', 'coast', 40.99755, 39.64305, 'stadium', 7),
+    ('ataturk-kosku', 'Atatürk Köşkü', 'tourist', 40.9801, 39.69744, 'mansion', 8),
+    ('kanuni-evi', 'Kanuni Evi', 'tourist', 41.00494, 39.71892, 'mansion', 9),
+    ('millet-bahcesi', 'Millet Bahçesi', 'centre', 41.00397, 39.70613, 'park', 10),
+    ('meydan-parki', 'Meydan Parkı', 'centre', 41.00518, 39.73081, 'park', 11),
+    ('pazarkapi', 'Pazarkapı', 'coast', 41.00803, 39.7198, 'junction', 12),
+    ('oyuncakistan', 'Oyuncakistan', 'centre', 40.998, 39.717, 'park', 13),
+    ('hidirnebi', 'Hıdırnebi', 'tourist', 40.958, 39.428, 'plateau', 14),
+    ('akcaabat', 'Akçaabat', 'district', 41.02163, 39.57067, 'panorama', 15),
+    ('carsibasi', 'Çarşıbaşı', 'district', 41.08258, 39.37849, 'harbour', 16),
+    ('caykara', 'Çaykara', 'district', 40.74786, 40.24204, 'plateau', 17),
+    ('besikduzu', 'Beşikdüzü', 'district', 41.05273, 39.22804, 'panorama', 18),
+    ('of', 'Of', 'district', 40.94764, 40.26941, 'square', 19),
+    ('surmene', 'Sürmene', 'district', 40.91277, 40.11348, 'harbour', 20),
+    ('tonya', 'Tonya', 'district', 40.88635, 39.29081, 'plateau', 21),
+    ('vakfikebir', 'Vakfıkebir', 'district', 41.04724, 39.27619, 'square', 22),
+    ('salpazari', 'Şalpazarı', 'district', 40.94181, 39.19384, 'plateau', 23);

@@ -1,0 +1,3 @@
+//! One pure parser per camera feed format.
+
+pub mod json;
