@@ -1,0 +1,82 @@
+use chrono::NaiveDate;
+use serde::{Deserialize, Deserializer, de::DeserializeOwned};
+use serde_json::Value;
+
+use crate::{
+    feeds::{FeedNumber, FeedText, FeedTime, Keyword, parse_json_items},
+    plateaus::model::{ForecastDay, WeatherCondition, WeatherReading},
+};
+
+#[derive(Deserialize)]
+#[serde(rename_all = "camelCase")]
+struct JsonReading {
+    id: FeedText,
+    updated_at: FeedTime,
+    temp_c: FeedNumber,
+    condition: Keyword<WeatherCondition>,
+    wind_kmh: Optional<FeedNumber>,
+    snow_cm: Optional<FeedNumber>,
+    visibility_m: Optional<FeedNumber>,
+    recent_rain_mm: Optional<FeedNumber>,
+    forecast: Optional<Vec<Optional<JsonForecastDay>>>,
+}
+
+#[derive(Deserialize)]
+#[serde(rename_all = "camelCase")]
+struct JsonForecastDay {
+    date: NaiveDate,
+    min_c: Optional<FeedNumber>,
+    max_c: Optional<FeedNumber>,
+    condition: Optional<Keyword<WeatherCondition>>,
+}
+
+/// Like `Option<T>`, but an invalid value is logged and read as `None`, which keeps its item.
+struct Optional<T>(Option<T>);
+
+impl<'de, T: DeserializeOwned> Deserialize<'de> for Optional<T> {
+    fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
+        let value = Option::<Value>::deserialize(deserializer)?;
+        Ok(Self(value.and_then(|value| {
+            T::deserialize(value)
+                .inspect_err(|error| tracing::debug!("ignored an invalid weather value: {error}"))
+                .ok()
+        })))
+    }
+}
+
+impl Optional<FeedNumber> {
+    fn into_f64(self) -> Option<f64> {
+        self.0.map(|number| number.0)
+    }
+}
+
+pub fn parse_readings(body: &str) -> anyhow::Result<Vec<WeatherReading>> {
+    Ok(parse_json_items(body)?
+        .into_iter()
+        .map(convert_reading)
+        .collect())
+}
+
+fn convert_reading(item: JsonReading) -> WeatherReading {
+    let days = item.forecast.0.unwrap_or_default().into_iter();
+    WeatherReading {
+        location_id: item.id.0,
+        measured_at: item.updated_at.0,
+        temp_c: item.temp_c.0,
+        wind_kmh: item.wind_kmh.into_f64(),
+        condition: Some(item.condition.0),
+        snow_cm: item.snow_cm.into_f64(),
+        visibility_m: item.visibility_m.into_f64(),
+        recent_rain_mm: item.recent_rain_mm.into_f64(),
+        forecast: days.filter_map(|day| day.0).map(convert_day).collect(),
+    }
+}
+
+fn convert_day(day: JsonForecastDay) -> ForecastDay {
+    ForecastDay {
+        date: day.date,
+        min_c: day.min_c.into_f64(),
+        max_c: day.max_c.into_f64(),
+        condition: day.condition.0.map(|keyword| keyword.0),
+    }
+}
