@@ -1,9 +1,10 @@
 mod clock;
+mod database_proxy;
 mod server;
 
 use serde_json::{Value, json};
 
-pub use self::{clock::START_TIME, server::TestServer};
+pub use self::{clock::START_TIME, database_proxy::DatabaseProxy, server::TestServer};
 
 /// A `json` traffic item measured at [`START_TIME`].
 pub fn build_reading(route_id: &str, current_min: f64) -> Value {
