@@ -9,9 +9,9 @@ function buildPoint(minutesAgo, currentMin) {
   return { routeId: 'coastal-westbound', time: getTimestampMinutesAgo(minutesAgo), currentMin };
 }
 
-function renderHistory(points) {
+function renderHistory(points, { isPremium = true } = {}) {
   return renderApp('/routes/coastal-westbound', {
-    isPremium: true,
+    isPremium,
     responses: {
       'GET /routes': buildList([buildRoute()]),
       'GET /routes/coastal-westbound/history': buildList(points),
@@ -39,4 +39,33 @@ it('does not present the readings of yesterday as today', async () => {
   await renderHistory([buildPoint(18 * 60, 12)]);
 
   expect(await screen.findByText('Bugün henüz ölçüm yok')).toBeOnTheScreen();
+});
+
+describe('for a free user', () => {
+  const UPGRADE_LABEL = 'Grafiği Premium ile aç';
+
+  it('requests no history', async () => {
+    const { server } = await renderHistory([buildPoint(1, 18)], { isPremium: false });
+
+    expect(server.getRequests('GET /routes/coastal-westbound/history')).toEqual([]);
+  });
+
+  it('opens the paywall with the chart as its first benefit', async () => {
+    await renderHistory([], { isPremium: false });
+
+    fireEvent.press(screen.getByRole('button', { name: UPGRADE_LABEL }));
+
+    const [firstBenefit] = await screen.findAllByRole('listitem');
+    expect(firstBenefit).toHaveTextContent(/Gün içi yoğunluk grafiği/);
+  });
+
+  it('shows the readings after a purchase', async () => {
+    await renderHistory([buildPoint(1, 18)], { isPremium: false });
+    fireEvent.press(screen.getByRole('button', { name: UPGRADE_LABEL }));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Premium’a geç', disabled: false }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Devam et' }));
+
+    expect(await screen.findByText('17:41 · 18 dk')).toBeOnTheScreen();
+  });
 });

@@ -7,27 +7,35 @@ import { MessageState } from '@/components/message-state';
 import { QueryContent } from '@/components/query-content';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { Text } from '@/components/text';
+import { PremiumBadge } from '@/features/premium/premium-badge';
 import type { Route } from '@/features/routes/route-rules';
 import { useNow } from '@/lib/use-now';
 import { useServices } from '@/services';
+import { useIsPremium } from '@/stores/entitlement';
 
 import { HistoryChart } from './history-chart';
 import { selectTodayPoints } from './history-series';
+import { LockedHistory } from './locked-history';
 
 export function HistoryCard({ route }: { route: Route }) {
   const { t } = useTranslation();
+  const isPremium = useIsPremium();
   return (
     <Card>
       <ListRow
         icon="stats-chart"
         title={t('traffic.chart.title')}
         accessory={
-          <Text variant="caption" color="textSecondary">
-            {t('traffic.chart.unit')}
-          </Text>
+          isPremium ? (
+            <Text variant="caption" color="textSecondary">
+              {t('traffic.chart.unit')}
+            </Text>
+          ) : (
+            <PremiumBadge />
+          )
         }
       />
-      <TodayHistory route={route} />
+      {isPremium ? <TodayHistory route={route} /> : <LockedHistory />}
     </Card>
   );
 }

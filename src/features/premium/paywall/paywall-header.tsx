@@ -1,0 +1,35 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/text';
+import { applyOpacity, spacing, useTheme } from '@/theme';
+import nightImage from '@assets/images/hero-night.webp';
+
+export function PaywallHeader() {
+  const { t } = useTranslation();
+  const { background } = useTheme().colors;
+  return (
+    <View style={styles.header}>
+      <View style={styles.illustration}>
+        <Image
+          source={nightImage}
+
+          style={StyleSheet.absoluteFill}
+        />
+        <LinearGradient colors={[applyOpacity(background, 0), background]} style={styles.fade} />
+      </View>
+      <Text role="heading" variant="title">
+        {t('premium.title')}
+      </Text>
+      <Text color="textSecondary">{t('premium.tagline')}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xxs },
+  illustration: { justifyContent: 'flex-end', height: 216, marginHorizontal: -spacing.lg },
+  fade: { height: spacing.xxl, marginBottom: -1 },
+});
