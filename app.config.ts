@@ -1,12 +1,14 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import { readCarModes } from './plugins/car/modes';
 
 const APPLICATION_ID = 'app.yoroz.trabzon';
 const BACKGROUND_COLOR = '#14090b';
 const BRAND_COLOR = '#8f1d3f';
 
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+const carModes = readCarModes();
 
 const config: ExpoConfig = {
   name: 'Yoroz',
@@ -35,7 +37,7 @@ const config: ExpoConfig = {
     },
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
   },
-  extra: { hasGoogleMapsApiKey: Boolean(googleMapsApiKey) },
+  extra: { hasGoogleMapsApiKey: Boolean(googleMapsApiKey), carModes },
   plugins: [
     ['expo-router', { sitemap: false }],
     [
@@ -59,6 +61,9 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { color: BRAND_COLOR, defaultChannel: 'alerts' }],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+    './plugins/siri-shortcuts',
+    ['./plugins/android-shortcuts', { applicationId: APPLICATION_ID }],
+    ['./plugins/car', carModes],
   ],
 };
 

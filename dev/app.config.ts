@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from '../package.json';
+import { readCarModes } from '../plugins/car/modes';
 
 const config: ExpoConfig = {
   name: 'Yoroz',
@@ -11,8 +12,11 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   web: { output: 'single' },
-  // Expo Go has its own Google Maps key.
-  extra: { hasGoogleMapsApiKey: true },
+  extra: {
+    // Expo Go has its own Google Maps key.
+    hasGoogleMapsApiKey: true,
+    carModes: readCarModes(),
+  },
 };
 
 export default config;
