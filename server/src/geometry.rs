@@ -6,6 +6,8 @@ use geo::{Closest, Distance, Haversine, HaversineClosestPoint, LineString, Point
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
+use crate::error::ApiError;
+
 const PROVINCE_LATITUDES: RangeInclusive<f64> = 40.45..=41.15;
 const PROVINCE_LONGITUDES: RangeInclusive<f64> = 39.0..=40.55;
 
@@ -25,6 +27,23 @@ impl From<Position> for Point {
 impl Position {
     pub fn is_in_province(self) -> bool {
         PROVINCE_LATITUDES.contains(&self.lat) && PROVINCE_LONGITUDES.contains(&self.lng)
+    }
+
+    pub fn measure_distance_m(self, other: Self) -> f64 {
+        Haversine.distance(Point::from(self), Point::from(other))
+    }
+
+    /// `field_prefix` precedes `lat` or `lng` in the error's field path, as in `origin.lat`.
+    pub fn validate_range(self, field_prefix: &str) -> Result<(), ApiError> {
+        for (field, degrees, limit) in [("lat", self.lat, 90.0), ("lng", self.lng, 180.0)] {
+            if degrees.abs() > limit {
+                return Err(ApiError::invalid_field(
+                    format!("{field_prefix}{field}"),
+                    format!("must be between -{limit} and {limit}, got {degrees:?}"),
+                ));
+            }
+        }
+        Ok(())
     }
 }
 

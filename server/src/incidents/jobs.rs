@@ -1,5 +1,5 @@
 use super::{
-    repository,
+    reports, repository,
     rules::{INCIDENT_LIFETIME, find_nearest_route_id, is_relevant},
     sources,
 };
@@ -19,8 +19,8 @@ pub async fn refresh_incident_feed(context: AppContext, source: FeedSource) -> a
     incidents.retain(|incident| is_relevant(incident, now));
 
     let catalogue = load_catalogue(&context.pool).await?;
-    let mut transaction = context.pool.begin().await?;
-    repository::delete_unlisted_feed_incidents(&mut transaction, &incidents).await?;
+    let mut transaction = repository::begin_locked(&context.pool).await?;
+    repository::expire_unlisted_feed_incidents(&mut transaction, &incidents, now).await?;
     for incident in &incidents {
         let route_id = find_nearest_route_id(incident.position, &catalogue);
         repository::upsert_feed_incident(
@@ -31,9 +31,14 @@ pub async fn refresh_incident_feed(context: AppContext, source: FeedSource) -> a
         )
         .await?;
     }
+    reports::confirm_pending_incidents(&mut transaction, now).await?;
     Ok(transaction.commit().await?)
 }
 
 pub async fn purge_expired_incidents(context: AppContext) -> anyhow::Result<()> {
-    Ok(repository::delete_expired_incidents(&context.pool, context.clock.now()).await?)
+    let now = context.clock.now();
+    let mut transaction = repository::begin_locked(&context.pool).await?;
+    reports::repository::delete_reports_before(&mut transaction, now - INCIDENT_LIFETIME).await?;
+    repository::delete_ended_incidents(&mut transaction, now).await?;
+    Ok(transaction.commit().await?)
 }

@@ -3,6 +3,7 @@
 mod handlers;
 mod jobs;
 mod model;
+mod reports;
 mod repository;
 mod rules;
 mod snapshots;
@@ -10,6 +11,10 @@ mod sources;
 
 use std::time::Duration;
 
+pub use self::{
+    model::{Incident, IncidentType},
+    repository::load_active_incidents,
+};
 use crate::{
     features::Feature,
     feeds::{Feed, create_feed_job},
@@ -21,6 +26,9 @@ pub fn create_feature() -> Feature {
     Feature {
         list_endpoints: |config| {
             config.service(handlers::list_incidents);
+        },
+        traced_endpoints: |config| {
+            config.service(handlers::report_accident);
         },
         snapshot_sources: vec![SnapshotSource::new(
             Topic::Incidents,
@@ -39,6 +47,5 @@ pub fn create_feature() -> Feature {
                 jobs::purge_expired_incidents,
             ),
         ],
-        ..Feature::default()
     }
 }

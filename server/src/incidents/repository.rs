@@ -1,21 +1,67 @@
 use chrono::{DateTime, Utc};
-use sqlx::{PgConnection, PgPool};
+use sqlx::{PgConnection, PgExecutor, PgPool, PgTransaction};
+use uuid::Uuid;
 
-use super::model::{FeedIncident, Incident};
+use super::{
+    model::{FeedIncident, Incident},
+    rules::INCIDENT_LIFETIME,
+};
 
+/// Begins a transaction that excludes every other writer of incidents and reports, in any process.
+/// Row locks would not stop two first reports of one accident from each creating an incident.
+pub async fn begin_locked(pool: &PgPool) -> sqlx::Result<PgTransaction<'static>> {
+    let mut transaction = pool.begin().await?;
+    sqlx::query!("SELECT pg_advisory_xact_lock(hashtextextended('incident-writes', 0))")
+        .execute(&mut *transaction)
+        .await?;
+    Ok(transaction)
+}
+
+/// Newest first. Omits a user incident whose reports were all deleted with their devices.
 pub async fn load_active_incidents(
-    pool: &PgPool,
+    executor: impl PgExecutor<'_>,
     now: DateTime<Utc>,
 ) -> sqlx::Result<Vec<Incident>> {
     sqlx::query_as!(
         Incident,
         r#"SELECT id, type AS "incident_type: _", lat, lng, route_id, reported_at,
-                  source AS "source: _", status AS "status: _"
-           FROM incidents WHERE expires_at > $1 ORDER BY reported_at DESC, id"#,
-        now
+                  source AS "source: _", status AS "status: _", report_count AS "report_count!"
+           FROM incidents, count_reporting_devices(id, $2) AS report_count
+           WHERE expires_at > $1 AND (source = 'feed' OR report_count > 0)
+           ORDER BY reported_at DESC, id"#,
+        now,
+        now - INCIDENT_LIFETIME
     )
-    .fetch_all(pool)
+    .fetch_all(executor)
     .await
+}
+
+pub async fn load_incident(
+    connection: &mut PgConnection,
+    id: Uuid,
+    now: DateTime<Utc>,
+) -> sqlx::Result<Incident> {
+    sqlx::query_as!(
+        Incident,
+        r#"SELECT id, type AS "incident_type: _", lat, lng, route_id, reported_at,
+                  source AS "source: _", status AS "status: _",
+                  count_reporting_devices(id, $2) AS "report_count!"
+           FROM incidents WHERE id = $1"#,
+        id,
+        now - INCIDENT_LIFETIME
+    )
+    .fetch_one(connection)
+    .await
+}
+
+pub async fn confirm_incidents(connection: &mut PgConnection, ids: &[Uuid]) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE incidents SET status = 'confirmed' WHERE id = ANY($1)",
+        ids
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
 }
 
 pub async fn upsert_feed_incident(
@@ -43,26 +89,38 @@ pub async fn upsert_feed_incident(
     Ok(())
 }
 
-pub async fn delete_unlisted_feed_incidents(
+pub async fn expire_unlisted_feed_incidents(
     connection: &mut PgConnection,
     listed: &[FeedIncident],
+    now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     let listed_ids: Vec<_> = listed
         .iter()
         .map(|incident| incident.feed_id.clone())
         .collect();
     sqlx::query!(
-        "DELETE FROM incidents WHERE source = 'feed' AND feed_id <> ALL($1)",
-        &listed_ids
+        "UPDATE incidents SET expires_at = $2
+         WHERE source = 'feed' AND feed_id <> ALL($1) AND expires_at > $2",
+        &listed_ids,
+        now
     )
     .execute(connection)
     .await?;
     Ok(())
 }
 
-pub async fn delete_expired_incidents(pool: &PgPool, now: DateTime<Utc>) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM incidents WHERE expires_at <= $1", now)
-        .execute(pool)
-        .await?;
+/// Keeps an incident that still has reports, because the rate limit and retries depend on them.
+pub async fn delete_ended_incidents(
+    connection: &mut PgConnection,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM incidents
+         WHERE (expires_at <= $1 OR source = 'user')
+           AND NOT EXISTS (SELECT FROM accident_reports WHERE incident_id = incidents.id)",
+        now
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }

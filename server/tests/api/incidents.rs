@@ -16,7 +16,7 @@ async fn spawn_with_incident(pool: PgPool, (lat, lng): (f64, f64)) -> TestServer
     server
 }
 
-async fn list_field(server: &TestServer, field: &str) -> Vec<Value> {
+pub async fn list_field(server: &TestServer, field: &str) -> Vec<Value> {
     collect_field(&server.get_json("/incidents").await, field)
 }
 

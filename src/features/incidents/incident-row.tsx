@@ -16,14 +16,18 @@ export function IncidentRow({ incident, routes }: { incident: Incident; routes: 
   const isConfirmed = incident.status === 'confirmed';
   const title = formatIncidentTitle(incident, routes, t);
   const age = formatAge(incident.reportedAt, now, t);
+  const subtitle =
+    incident.reportCount > 0
+      ? `${age} · ${t('incidents.reportCount', { count: incident.reportCount })}`
+      : age;
   const status = t(`incidents.status.${incident.status}`);
   return (
     <ListRow
-      accessibilityLabel={`${title}, ${age}, ${status}`}
+      accessibilityLabel={`${title}, ${subtitle}, ${status}`}
       icon={icon}
       iconColor={isConfirmed ? color : 'textSecondary'}
       title={title}
-      subtitle={age}
+      subtitle={subtitle}
       accessory={<Badge label={status} color={isConfirmed ? 'success' : 'textSecondary'} />}
     />
   );

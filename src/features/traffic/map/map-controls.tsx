@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { showToast } from '@/components/toast';
+import { ReportAccidentButton } from '@/features/incidents/report-accident-button';
 import type { Position } from '@/lib/geometry';
 import { useServices } from '@/services';
 import { useLocation } from '@/services/use-location';
@@ -39,6 +40,7 @@ export function MapControls({ onFitAll, onLocate }: MapControlsProps) {
 
   return (
     <View style={styles.controls}>
+      <ReportAccidentButton />
       <IconButton
         icon="scan-outline"
         variant="floating"

@@ -1,0 +1,95 @@
+//! Pools the accident reports of devices into incidents.
+
+pub mod repository;
+
+use chrono::{DateTime, Utc};
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use super::{
+    model::{AccidentReport, Incident},
+    repository as incident_repository,
+    rules::{
+        INCIDENT_LIFETIME, compute_retry_after_seconds, find_confirmable_ids,
+        find_nearest_accident, find_nearest_route_id,
+    },
+};
+use crate::{
+    context::AppContext,
+    error::{ApiError, ErrorCode},
+    geometry::Position,
+    snapshots::{Topic, notify_change},
+    traffic::load_catalogue,
+};
+
+pub enum ReportOutcome {
+    Stored(Incident),
+    /// The device had already sent a report with this id.
+    Duplicate(Incident),
+}
+
+pub async fn submit_report(
+    context: &AppContext,
+    device_id: Uuid,
+    report: &AccidentReport,
+) -> Result<ReportOutcome, ApiError> {
+    let mut transaction = incident_repository::begin_locked(&context.pool).await?;
+    let outcome = store_report(&mut transaction, device_id, report, context.clock.now()).await?;
+    transaction.commit().await?;
+    Ok(outcome)
+}
+
+/// Confirms each pending incident that has enough reports or a feed accident nearby.
+pub async fn confirm_pending_incidents(
+    connection: &mut PgConnection,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    let incidents = incident_repository::load_active_incidents(&mut *connection, now).await?;
+    incident_repository::confirm_incidents(connection, &find_confirmable_ids(&incidents)).await
+}
+
+async fn store_report(
+    connection: &mut PgConnection,
+    device_id: Uuid,
+    report: &AccidentReport,
+    now: DateTime<Utc>,
+) -> Result<ReportOutcome, ApiError> {
+    if !repository::lock_device(connection, device_id).await? {
+        return Err(ApiError::Unauthorized);
+    }
+    if let Some(id) = repository::find_incident_id(connection, device_id, report.id).await? {
+        let incident = incident_repository::load_incident(connection, id, now).await?;
+        return Ok(ReportOutcome::Duplicate(incident));
+    }
+    if let Some(reported_at) = repository::find_last_report_time(connection, device_id).await?
+        && let Some(retry_after_seconds) = compute_retry_after_seconds(reported_at, now)
+    {
+        return Err(ApiError::RateLimited {
+            code: ErrorCode::ReportRateLimited,
+            retry_after_seconds,
+        });
+    }
+
+    let incident_id = join_or_create_incident(connection, report.position(), now).await?;
+    repository::insert_report(connection, device_id, report.id, incident_id, now).await?;
+    confirm_pending_incidents(connection, now).await?;
+    notify_change(&mut *connection, Topic::Incidents).await?;
+    let incident = incident_repository::load_incident(connection, incident_id, now).await?;
+    Ok(ReportOutcome::Stored(incident))
+}
+
+async fn join_or_create_incident(
+    connection: &mut PgConnection,
+    position: Position,
+    now: DateTime<Utc>,
+) -> sqlx::Result<Uuid> {
+    let expires_at = now + INCIDENT_LIFETIME;
+    let incidents = incident_repository::load_active_incidents(&mut *connection, now).await?;
+    if let Some(accident) = find_nearest_accident(position, &incidents) {
+        repository::extend_user_incident(connection, accident.id, expires_at).await?;
+        return Ok(accident.id);
+    }
+    let catalogue = load_catalogue(&mut *connection).await?;
+    let route_id = find_nearest_route_id(position, &catalogue);
+    repository::insert_user_incident(connection, position, route_id, now, expires_at).await
+}
