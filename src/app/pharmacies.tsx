@@ -1,0 +1,1 @@
+export { PharmaciesScreen as default } from '@/features/pharmacies/pharmacies-screen';
