@@ -1,0 +1,41 @@
+//! `PUT /devices/me`.
+
+mod model;
+mod repository;
+mod validation;
+
+use actix_web::{HttpResponse, put, web::Data};
+
+use self::model::DeviceSettings;
+pub use self::model::{Entitlement, ScheduleKind, Sensitivity};
+use crate::{api::JsonBody, context::AppContext, devices::AuthenticatedDevice, error::ApiError};
+
+/// Replace the device's alert settings
+#[utoipa::path(
+    security(("deviceToken" = [])),
+    request_body = DeviceSettings,
+    responses((status = 204, description = "Stored"))
+)]
+#[put("/devices/me")]
+pub async fn replace_settings(
+    device: AuthenticatedDevice,
+    settings: JsonBody<DeviceSettings>,
+    context: Data<AppContext>,
+) -> Result<HttpResponse, ApiError> {
+    let known_ids = repository::load_known_ids(&context.pool).await?;
+    validation::validate_settings(&settings.0, &known_ids)?;
+
+    let mut transaction = context.pool.begin().await?;
+    if !repository::lock_device(&mut transaction, device.id).await? {
+        return Err(ApiError::Unauthorized);
+    }
+    repository::save_settings(
+        &mut transaction,
+        device.id,
+        &settings.0,
+        context.clock.now(),
+    )
+    .await?;
+    transaction.commit().await?;
+    Ok(HttpResponse::NoContent().finish())
+}

@@ -1,0 +1,73 @@
+use sqlx::{PgConnection, PgPool, PgTransaction};
+use uuid::Uuid;
+
+use super::model::Recipient;
+
+/// Takes the token over from any other device that has it, as after a reinstall.
+/// Call it last in `transaction`: a new token takes a global lock until the commit.
+pub async fn save_recipient(
+    transaction: &mut PgTransaction<'_>,
+    device_id: Uuid,
+    recipient: &Recipient<'_>,
+) -> sqlx::Result<()> {
+    let update = sqlx::query!(
+        "UPDATE push_recipients SET locale = $3, quiet_start = $4, quiet_end = $5
+         WHERE device_id = $1 AND token = $2",
+        device_id,
+        recipient.token,
+        recipient.locale as _,
+        recipient.quiet_start,
+        recipient.quiet_end
+    )
+    .execute(&mut **transaction)
+    .await?;
+    if update.rows_affected() > 0 {
+        return Ok(());
+    }
+
+    // Concurrent takeovers would otherwise violate the unique index or deadlock.
+    sqlx::query!("SELECT pg_advisory_xact_lock(hashtextextended('assign-push-token', 0))")
+        .execute(&mut **transaction)
+        .await?;
+    sqlx::query!(
+        "DELETE FROM push_recipients WHERE device_id = $1 OR token = $2",
+        device_id,
+        recipient.token
+    )
+    .execute(&mut **transaction)
+    .await?;
+    sqlx::query!(
+        "INSERT INTO push_recipients (device_id, token, platform, locale, quiet_start, quiet_end)
+         SELECT id, $2, platform, $3, $4, $5 FROM devices WHERE id = $1",
+        device_id,
+        recipient.token,
+        recipient.locale as _,
+        recipient.quiet_start,
+        recipient.quiet_end
+    )
+    .execute(&mut **transaction)
+    .await?;
+    Ok(())
+}
+
+pub async fn delete_recipient(connection: &mut PgConnection, device_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM push_recipients WHERE device_id = $1",
+        device_id
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Skips a row that a settings update has locked, since its token may be changing.
+pub async fn delete_tokens(pool: &PgPool, tokens: &[String]) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM push_recipients WHERE device_id IN (
+             SELECT device_id FROM push_recipients WHERE token = ANY($1) FOR UPDATE SKIP LOCKED)",
+        tokens
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
+}
