@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { DAY_MS, MINUTE_MS } from '@/lib/time';
-import { advanceTime, START_TIME } from '@test/clock';
+import { START_TIME } from '@test/clock';
 import { createFakeBilling } from '@test/fakes/billing';
+import { pressButton } from '@test/press-button';
 import { renderApp, terminateApp } from '@test/render-app';
 
 function launchApp(billing) {
@@ -65,8 +66,7 @@ it('keeps a purchase when an earlier check answers after it', async () => {
   let resolveCheck;
   billing.entitlement = () => new Promise((resolve) => (resolveCheck = resolve));
   await launchApp(billing);
-  fireEvent.press(screen.getByRole('button', { name: 'Premium’a geç' }));
-  await advanceTime(1);
+  await pressButton('Premium’a geç');
 
   await act(async () => resolveCheck({ premium: false, expiresAt: null }));
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime } from '@test/clock';
 import { createFakeBilling } from '@test/fakes/billing';
 import { setAppState } from '@test/phone-state';
+import { pressButton } from '@test/press-button';
 import { renderApp } from '@test/render-app';
 
 const BUY_LABEL = 'Premium’a geç';
@@ -13,11 +13,6 @@ async function renderPaywall(billingOptions = {}) {
   const billing = createFakeBilling(billingOptions);
   await renderApp('/premium', { services: { billing } });
   return billing;
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(1);
 }
 
 describe('benefits', () => {

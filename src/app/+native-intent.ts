@@ -1,0 +1,1 @@
+export { addInvocationId as redirectSystemPath } from '@/features/voice/invocation-id';

@@ -1,0 +1,1 @@
+export { RouteAnswerScreen as default } from '@/features/voice/answer-screens';

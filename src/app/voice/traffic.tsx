@@ -1,0 +1,1 @@
+export { TrafficAnswerScreen as default } from '@/features/voice/answer-screens';
