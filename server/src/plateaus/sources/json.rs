@@ -1,9 +1,10 @@
+use anyhow::Context;
 use chrono::NaiveDate;
 use serde::{Deserialize, Deserializer, de::DeserializeOwned};
 use serde_json::Value;
 
 use crate::{
-    feeds::{FeedNumber, FeedText, FeedTime, Keyword, parse_json_items},
+    feeds::{FeedNumber, FeedText, FeedTime, Keyword, collect_valid_items, parse_json_items},
     plateaus::model::{ForecastDay, WeatherCondition, WeatherReading},
 };
 
@@ -18,7 +19,7 @@ struct JsonReading {
     snow_cm: Optional<FeedNumber>,
     visibility_m: Optional<FeedNumber>,
     recent_rain_mm: Optional<FeedNumber>,
-    forecast: Optional<Vec<Optional<JsonForecastDay>>>,
+    forecast: Optional<Vec<Value>>,
 }
 
 #[derive(Deserialize)]
@@ -68,15 +69,16 @@ fn convert_reading(item: JsonReading) -> WeatherReading {
         snow_cm: item.snow_cm.into_f64(),
         visibility_m: item.visibility_m.into_f64(),
         recent_rain_mm: item.recent_rain_mm.into_f64(),
-        forecast: days.filter_map(|day| day.0).map(convert_day).collect(),
+        forecast: collect_valid_items(days.map(parse_day)).unwrap_or_default(),
     }
 }
 
-fn convert_day(day: JsonForecastDay) -> ForecastDay {
-    ForecastDay {
+fn parse_day(value: Value) -> anyhow::Result<ForecastDay> {
+    let day: JsonForecastDay = serde_path_to_error::deserialize(value).context("forecast day")?;
+    Ok(ForecastDay {
         date: day.date,
         min_c: day.min_c.into_f64(),
         max_c: day.max_c.into_f64(),
         condition: day.condition.0.map(|keyword| keyword.0),
-    }
+    })
 }
