@@ -1,1 +1,1 @@
-export { View as default } from 'react-native';
+export { PlateausScreen as default } from '@/features/plateaus/list/plateaus-screen';

@@ -1,0 +1,1 @@
+export { PlateauDetailScreen as default } from '@/features/plateaus/detail/plateau-detail-screen';

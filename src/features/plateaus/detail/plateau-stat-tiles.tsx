@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { StatTile } from '@/components/stat-tile';
+import { openPaywall } from '@/features/premium/open-paywall';
+import { useIsPremium } from '@/stores/entitlement';
+import { spacing } from '@/theme';
+
+import type { Plateau } from '../plateau-rules';
+import { formatWind, MISSING_VALUE } from '../plateau-text';
+
+export function PlateauStatTiles({ plateau }: { plateau: Plateau }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <StatTile
+        icon="triangle"
+        label={t('plateaus.stats.altitude')}
+        value={t('common.units.metres', { value: plateau.altitudeM })}
+      />
+      <StatTile
+        icon="flag"
+        label={t('plateaus.stats.wind')}
+        value={formatWind(plateau.windKmh, t) ?? MISSING_VALUE}
+      />
+      <SnowDepthTile snowCm={plateau.snowCm} />
+    </View>
+  );
+}
+
+function SnowDepthTile({ snowCm }: { snowCm: number | null }) {
+  const { t } = useTranslation();
+  const isPremium = useIsPremium();
+  const label = t('plateaus.stats.snowDepth');
+  if (!isPremium) {
+    return (
+      <StatTile
+        icon="lock-closed"
+        label={label}
+        value={t('premium.badge')}
+        onPress={() => openPaywall('plateaus')}
+      />
+    );
+  }
+  const value =
+    snowCm === null
+      ? MISSING_VALUE
+      : t('plateaus.units.centimetres', { value: Math.round(snowCm) });
+  return <StatTile icon="snow" label={label} value={value} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+});
