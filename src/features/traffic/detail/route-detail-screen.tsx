@@ -7,6 +7,7 @@ import { SegmentedControl } from '@/components/segmented-control';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { StackScreen } from '@/components/stack-screen';
 import { StaleBanner } from '@/components/stale-banner';
+import { FollowRouteCard } from '@/features/alerts/follow/follow-route-card';
 import { findRoadRoutes, TRAFFIC_STALE_AFTER_MS } from '@/features/routes/route-rules';
 import { formatDirection } from '@/features/routes/route-text';
 import { useRoutes } from '@/features/routes/use-routes';
@@ -49,6 +50,7 @@ export function RouteDetailScreen() {
       )}
       <StaleBanner freshness={freshness} />
       <RouteSummaryCard route={route} freshness={freshness} />
+      <FollowRouteCard routeId={route.id} />
       <HistoryCard key={route.id} route={route} />
       <RoadIncidentsCard roadRoutes={roadRoutes} />
     </StackScreen>

@@ -1,0 +1,1 @@
+export { FollowRoutesScreen as default } from '@/features/alerts/follow/follow-routes-screen';

@@ -1,0 +1,15 @@
+import { findRoadRoutes, type Route } from '@/features/routes/route-rules';
+
+interface Road {
+  id: string;
+  name: string;
+  routes: Route[];
+}
+
+/** In alphabetical order, so that a picker does not reorder when the traffic changes. */
+export function listRoads(routes: Route[]): Road[] {
+  const namesByRoadId = new Map(routes.map((route) => [route.roadId, route.name]));
+  return [...namesByRoadId]
+    .map(([id, name]) => ({ id, name, routes: findRoadRoutes(routes, id) }))
+    .sort((left, right) => left.name.localeCompare(right.name, 'tr'));
+}
