@@ -1,1 +1,1 @@
-export { View as default } from 'react-native';
+export { FlightsScreen as default } from '@/features/flights/flights-screen';

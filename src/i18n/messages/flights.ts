@@ -50,6 +50,7 @@ export const flights = defineMessages({
       altitude: 'İrtifa',
       distance: 'Havalimanına',
       heading: 'Yön',
+      spoken: '{{callsign}}, irtifa {{altitude}}, havalimanına {{distance}}',
       compass: {
         n: 'Kuzey',
         ne: 'Kuzeydoğu',
@@ -119,6 +120,7 @@ export const flights = defineMessages({
       altitude: 'Altitude',
       distance: 'To airport',
       heading: 'Heading',
+      spoken: '{{callsign}}, altitude {{altitude}}, {{distance}} from the airport',
       compass: {
         n: 'North',
         ne: 'Northeast',

@@ -1,0 +1,1 @@
+export { AircraftScreen as default } from '@/features/flights/aircraft/aircraft-screen';

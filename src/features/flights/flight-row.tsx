@@ -1,0 +1,105 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Badge } from '@/components/badge';
+import { Text } from '@/components/text';
+import { formatClockTime } from '@/lib/time';
+import { type ColorName, spacing } from '@/theme';
+
+import { type Flight, getDayShift, hasTimeChanged } from './flight-rules';
+import {
+  describeFlight,
+  formatFlightDetails,
+  formatFlightNumber,
+  formatFlightStatus,
+  formatFlightTime,
+} from './flight-text';
+
+const STATUS_COLORS: Record<Flight['status'], ColorName> = {
+  scheduled: 'textSecondary',
+  delayed: 'warning',
+  boarding: 'accent',
+  departed: 'success',
+  landed: 'success',
+  cancelled: 'danger',
+};
+
+/** Column widths at the default font size. */
+const TIME_COLUMN_WIDTH = 64;
+const MIN_NAME_COLUMN_WIDTH = 84;
+
+export const FlightRow = memo(function FlightRow({ flight }: { flight: Flight }) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const details = formatFlightDetails(flight, t);
+  return (
+    <View accessible accessibilityLabel={describeFlight(flight, t)} style={styles.row}>
+      <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
+        <FlightTimes flight={flight} />
+      </View>
+      <View style={[styles.names, { flexBasis: MIN_NAME_COLUMN_WIDTH * fontScale }]}>
+        <Text variant="label">{flight.city}</Text>
+        <Text variant="caption" color="textSecondary">
+          {formatFlightNumber(flight)}
+        </Text>
+      </View>
+      <View style={styles.status}>
+        <Badge label={formatFlightStatus(flight, t)} color={STATUS_COLORS[flight.status]} />
+        {details !== '' && (
+          <Text variant="caption" color="textSecondary">
+            {details}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+});
+
+function getTimeColor(flight: Flight): ColorName {
+  if (flight.status === 'delayed') return 'warning';
+  const isEarly = hasTimeChanged(flight) && flight.delayMin === 0;
+  return isEarly ? 'success' : 'text';
+}
+
+function FlightTimes({ flight }: { flight: Flight }) {
+  const color = getTimeColor(flight);
+  const dayShift = getDayShift(flight);
+  return (
+    <>
+      <View style={styles.time}>
+        <Text variant="figure" color={color} isTabular>
+          {formatFlightTime(flight)}
+        </Text>
+        {dayShift !== 0 && (
+          <Text variant="badge" color={color}>
+            {dayShift > 0 ? `+${dayShift}` : `−${-dayShift}`}
+          </Text>
+        )}
+      </View>
+      {hasTimeChanged(flight) && (
+        <Text variant="caption" color="textSecondary" isTabular style={styles.replacedTime}>
+          {formatClockTime(flight.scheduled)}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    minHeight: 66,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  time: { flexDirection: 'row', alignItems: 'flex-start' },
+  replacedTime: { textDecorationLine: 'line-through' },
+  names: { flexGrow: 1, flexShrink: 1 },
+  status: { flexShrink: 1, alignItems: 'flex-end', gap: spacing.xxs, marginLeft: 'auto' },
+});

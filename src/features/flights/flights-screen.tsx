@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/button';
+import { SearchField } from '@/components/search-field';
+import { SegmentedControl } from '@/components/segmented-control';
+import { TabScreen } from '@/components/tab-screen';
+import { AdPlacement } from '@/features/premium/ad-placement';
+
+import { AirportRoadCard } from './airport-road-card';
+import { FlightBoard } from './flight-board';
+import type { FlightDirection } from './flight-rules';
+
+const DIRECTIONS: FlightDirection[] = ['arr', 'dep'];
+
+export function FlightsScreen() {
+  const { t } = useTranslation();
+  const [direction, setDirection] = useState<FlightDirection>('arr');
+  const [searchText, setSearchText] = useState('');
+  return (
+    <TabScreen
+      isRefreshable
+      title={t('common.tabs.flights')}
+      subtitle={`${t('flights.airport')} · ${t('flights.airportCode')}`}
+      headerAccessory={
+        <Button
+          variant="secondary"
+          shape="pill"
+          icon="map"
+          label={t('flights.aircraft.title')}
+          onPress={() => router.push('/aircraft')}
+        />
+      }
+    >
+      <SegmentedControl
+        options={DIRECTIONS.map((value) => ({ value, label: t(`flights.direction.${value}`) }))}
+        value={direction}
+        onChange={setDirection}
+      />
+      <SearchField
+        placeholder={t('flights.search.placeholder')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      {/* Hidden during a search, so that the first results stay above the keyboard. */}
+      {searchText === '' && <AirportRoadCard />}
+      <FlightBoard direction={direction} searchText={searchText} onDirectionChange={setDirection} />
+      <AdPlacement />
+    </TabScreen>
+  );
+}
