@@ -10,10 +10,10 @@ import { type ColorName, spacing } from '@/theme';
 import { type Flight, getDayShift, hasTimeChanged } from './flight-rules';
 import {
   describeFlight,
-  formatFlightDetails,
   formatFlightNumber,
   formatFlightStatus,
   formatFlightTime,
+  listFlightDetails,
 } from './flight-text';
 
 const STATUS_COLORS: Record<Flight['status'], ColorName> = {
@@ -25,31 +25,34 @@ const STATUS_COLORS: Record<Flight['status'], ColorName> = {
   cancelled: 'danger',
 };
 
-/** Column widths at the default font size. */
-const TIME_COLUMN_WIDTH = 64;
-const MIN_NAME_COLUMN_WIDTH = 84;
+/** They fit a 320 pt screen at the default font size. With larger text the columns wrap. */
+const MIN_COLUMN_WIDTHS = { time: 64, names: 82, status: 92 };
 
 export const FlightRow = memo(function FlightRow({ flight }: { flight: Flight }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const details = formatFlightDetails(flight, t);
+  const details = listFlightDetails(flight, t);
   return (
     <View accessible accessibilityLabel={describeFlight(flight, t)} style={styles.row}>
-      <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
+      <View style={{ minWidth: MIN_COLUMN_WIDTHS.time * fontScale }}>
         <FlightTimes flight={flight} />
       </View>
-      <View style={[styles.names, { flexBasis: MIN_NAME_COLUMN_WIDTH * fontScale }]}>
+      <View style={[styles.names, { flexBasis: MIN_COLUMN_WIDTHS.names * fontScale }]}>
         <Text variant="label">{flight.city}</Text>
         <Text variant="caption" color="textSecondary">
           {formatFlightNumber(flight)}
         </Text>
       </View>
-      <View style={styles.status}>
+      <View style={[styles.status, { flexBasis: MIN_COLUMN_WIDTHS.status * fontScale }]}>
         <Badge label={formatFlightStatus(flight, t)} color={STATUS_COLORS[flight.status]} />
-        {details !== '' && (
-          <Text variant="caption" color="textSecondary">
-            {details}
-          </Text>
+        {details.length > 0 && (
+          <View style={styles.details}>
+            {details.map((detail) => (
+              <Text key={detail} variant="caption" color="textSecondary">
+                {detail}
+              </Text>
+            ))}
+          </View>
         )}
       </View>
     </View>
@@ -100,6 +103,13 @@ const styles = StyleSheet.create({
   },
   time: { flexDirection: 'row', alignItems: 'flex-start' },
   replacedTime: { textDecorationLine: 'line-through' },
-  names: { flexGrow: 1, flexShrink: 1 },
-  status: { flexShrink: 1, alignItems: 'flex-end', gap: spacing.xxs, marginLeft: 'auto' },
+  names: { flexGrow: 2, flexShrink: 1 },
+  status: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end', gap: spacing.xxs },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignSelf: 'stretch',
+    columnGap: spacing.sm,
+  },
 });

@@ -47,11 +47,15 @@ function listGateAndBelt({ gate, belt }: Flight, t: TFunction): (string | null)[
 }
 
 /** The gate and the belt, after any delay that the status text does not state. */
-export function formatFlightDetails(flight: Flight, t: TFunction): string {
-  if (flight.status === 'cancelled') return '';
+export function listFlightDetails(flight: Flight, t: TFunction): string[] {
+  if (flight.status === 'cancelled') return [];
   const isDelayShown = flight.status !== 'delayed' && flight.delayMin > 0;
   const delayText = isDelayShown && `+${formatDelay(flight.delayMin, t)}`;
-  return [delayText, ...listGateAndBelt(flight, t)].filter(Boolean).join(' · ');
+  return [delayText, ...listGateAndBelt(flight, t)].filter((text) => typeof text === 'string');
+}
+
+export function formatFlightDetails(flight: Flight, t: TFunction): string {
+  return listFlightDetails(flight, t).join(' · ');
 }
 
 /** The whole row as one sentence, for screen readers. */

@@ -26,7 +26,7 @@ const SHEET_HEIGHT_FRACTION = 0.33;
 const SELECTION_CARD_HEIGHT = 112;
 /** Centred offshore, because the mountains keep arrivals and departures over the sea. */
 const INITIAL_CENTRE = translatePosition(AIRPORT_POSITION, { east: 0, north: 15_000 });
-const INITIAL_RADIUS_M = 50_000;
+const INITIAL_RADIUS_M = 45_000;
 const FOCUS_MARGIN_M = 12_000;
 
 export function AircraftScreen() {
