@@ -1,4 +1,5 @@
 import { IllustratedScreen } from '@/components/illustrated-screen';
+import { HomeCameras } from '@/features/cameras/home-cameras';
 
 import { HomeHeader } from './home-header';
 import { WorstRoutesCard } from './worst-routes-card';
@@ -9,6 +10,7 @@ export function HomeScreen() {
     <IllustratedScreen isRefreshable>
       <HomeHeader />
       <WorstRoutesCard />
+      <HomeCameras />
     </IllustratedScreen>
   );
 }

@@ -1,10 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Chip } from '@/components/chip';
 import { MapSheet } from '@/components/map-sheet';
+import { buildCameraMarker, getCameraMarkerId } from '@/features/cameras/map/camera-marker';
+import { useCameraLink } from '@/features/cameras/map/use-camera-link';
+import { openCamera } from '@/features/cameras/open-camera';
+import { CameraRow } from '@/features/cameras/tiles/camera-row';
+import { useCameras } from '@/features/cameras/use-cameras';
 import { buildIncidentMarker } from '@/features/incidents/incident-display';
 import { IncidentRow } from '@/features/incidents/incident-row';
 import { useIncidents } from '@/features/incidents/use-incidents';
@@ -16,6 +20,7 @@ import type { MapMarker } from '@/services/map-view';
 import { spacing } from '@/theme';
 
 import { FlowLegend } from './map/flow-legend';
+import { LayerChips, type MapLayers } from './map/layer-chips';
 import { MapControls } from './map/map-controls';
 import { TrafficMap } from './map/traffic-map';
 import { RouteList, RouteListHeader } from './route-list';
@@ -24,7 +29,7 @@ const SHEET_HEIGHT_FRACTION = 0.4;
 const TOP_OVERLAY_HEIGHT = 92;
 /** Keeps the map provider's logo and legal link above the floating buttons. */
 const CONTROLS_HEIGHT = 56;
-const USER_FOCUS_RADIUS_M = 900;
+const POSITION_FOCUS_RADIUS_M = 900;
 
 export function TrafficScreen() {
   const { t } = useTranslation();
@@ -32,19 +37,23 @@ export function TrafficScreen() {
   const sheetHeight = useWindowDimensions().height * SHEET_HEIGHT_FRACTION;
   const { routes, freshness } = useRoutes();
   const { incidents } = useIncidents();
+  const { cameras } = useCameras();
   const [focus, setFocus] = useState(CITY_CENTRE_BOUNDS);
   const [coveredHeight, setCoveredHeight] = useState(sheetHeight + insets.bottom);
   const [selectedId, setSelectedId] = useState<string>();
-  const [areIncidentsShown, setAreIncidentsShown] = useState(true);
+  const [layers, setLayers] = useState<MapLayers>({ incidents: true, cameras: false });
   const [userPosition, setUserPosition] = useState<Position>();
 
-  const shownIncidents = areIncidentsShown ? incidents : [];
+  const shownIncidents = layers.incidents ? incidents : [];
+  const shownCameras = layers.cameras ? cameras : [];
   const selectedRoute = routes.find(({ id }) => id === selectedId);
   const selectedIncident = shownIncidents.find(({ id }) => id === selectedId);
+  const selectedCamera = shownCameras.find((camera) => getCameraMarkerId(camera) === selectedId);
 
-  const markers: MapMarker[] = shownIncidents.map((incident) =>
-    buildIncidentMarker(incident, routes, t),
-  );
+  const markers: MapMarker[] = [
+    ...shownCameras.map((camera) => buildCameraMarker(camera, camera === selectedCamera, t)),
+    ...shownIncidents.map((incident) => buildIncidentMarker(incident, routes, t)),
+  ];
   if (userPosition) {
     markers.push({
       id: 'user',
@@ -54,6 +63,12 @@ export function TrafficScreen() {
     });
   }
 
+  useCameraLink(cameras, (camera) => {
+    setLayers({ ...layers, cameras: true });
+    setSelectedId(getCameraMarkerId(camera));
+    setFocus(computeBounds([camera], POSITION_FOCUS_RADIUS_M));
+  });
+
   function fitAllRoutes(): void {
     if (routes.length > 0)
       setFocus(computeBounds(routes.flatMap((route) => route.polyline.map(toPosition))));
@@ -61,13 +76,20 @@ export function TrafficScreen() {
 
   function showUserPosition(position: Position): void {
     setUserPosition(position);
-    setFocus(computeBounds([position], USER_FOCUS_RADIUS_M));
+    setFocus(computeBounds([position], POSITION_FOCUS_RADIUS_M));
   }
 
   function renderSelectedRow(): ReactNode {
     if (selectedRoute) return <RouteRow route={selectedRoute} />;
     if (selectedIncident) return <IncidentRow incident={selectedIncident} routes={routes} />;
-    return null;
+    if (!selectedCamera) return null;
+    return (
+      <CameraRow
+        camera={selectedCamera}
+        icon="play-circle"
+        onPress={() => openCamera(selectedCamera.id)}
+      />
+    );
   }
 
   return (
@@ -86,20 +108,7 @@ export function TrafficScreen() {
         onSelect={setSelectedId}
       />
       <View style={[styles.topOverlay, { top: insets.top }]}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.chips}
-        >
-          <Chip
-            role="checkbox"
-            icon="warning"
-            label={[t('traffic.incidentLayer'), incidents.length].filter(Boolean).join(' ')}
-            isFloating
-            isSelected={areIncidentsShown}
-            onPress={() => setAreIncidentsShown(!areIncidentsShown)}
-          />
-        </ScrollView>
+        <LayerChips layers={layers} incidentCount={incidents.length} onChange={setLayers} />
         <FlowLegend />
       </View>
       <MapSheet
@@ -123,10 +132,4 @@ export function TrafficScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   topOverlay: { position: 'absolute', right: 0, left: 0, pointerEvents: 'box-none' },
-  chips: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: 6,
-  },
 });

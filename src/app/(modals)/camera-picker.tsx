@@ -1,0 +1,1 @@
+export { CameraPickerScreen as default } from '@/features/cameras/multi-view/camera-picker-screen';

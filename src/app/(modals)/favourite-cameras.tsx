@@ -1,0 +1,1 @@
+export { EditFavouritesScreen as default } from '@/features/cameras/favourites/edit-favourites-screen';

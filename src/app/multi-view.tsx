@@ -1,0 +1,1 @@
+export { MultiViewScreen as default } from '@/features/cameras/multi-view/multi-view-screen';
