@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/card';
 import { QueryContent } from '@/components/query-content';
+import { SectionHeader } from '@/components/section-header';
 import { StackScreen } from '@/components/stack-screen';
 import { StaleBanner } from '@/components/stale-banner';
 
@@ -38,6 +39,7 @@ export function PharmaciesScreen() {
               {outdatedDutyDate !== null && <OutdatedListBanner dutyDate={outdatedDutyDate} />}
               <StaleBanner freshness={freshness} />
               <LocationNotice ownPosition={ownPosition} />
+              {!ownPosition.position && <SectionHeader title={t('pharmacies.byDistrict')} />}
               {pharmacies.map((pharmacy) => (
                 <Card key={pharmacy.id}>
                   <PharmacyDetails pharmacy={pharmacy} isNearest={pharmacy === nearestPharmacy} />

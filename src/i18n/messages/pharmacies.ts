@@ -3,6 +3,7 @@ import { defineMessages } from '../define-messages';
 export const pharmacies = defineMessages({
   tr: {
     title: 'Nöbetçi eczaneler',
+    byDistrict: 'İlçelere göre',
     count_one: '{{count}} eczane',
     count_other: '{{count}} eczane',
     current: { period: 'Sabah 08:00’e kadar', label: 'Bugünün listesi' },
@@ -48,6 +49,7 @@ export const pharmacies = defineMessages({
   },
   en: {
     title: 'Duty pharmacies',
+    byDistrict: 'By district',
     count_one: '{{count}} pharmacy',
     count_other: '{{count}} pharmacies',
     current: { period: 'Until 08:00', label: 'Today’s list' },
