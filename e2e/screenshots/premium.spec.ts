@@ -64,3 +64,10 @@ test('paywall: a subscriber', async ({ page }) => {
   await page.goto('/premium');
   await captureScreen(page, 'paywall-subscriber', page.getByText(t('premium.active.title')));
 });
+
+test('ad', async ({ page }) => {
+  await page.goto('/plateaus');
+  const adMessage = page.getByText(t('premium.ad.message')).last();
+  await adMessage.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'ad', adMessage);
+});

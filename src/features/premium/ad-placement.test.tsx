@@ -1,21 +1,20 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { buildPlateau, buildPlateauList } from '@test/builders/plateau';
 import { createFakeBilling } from '@test/fakes/billing';
 import { renderApp } from '@test/render-app';
 
 import { PremiumAdBanner } from './premium-ad-banner';
 
-// The first screen is the placement alone, so these tests hold wherever the app places it.
-jest.mock('@/features/home/home-screen', () => ({
-  HomeScreen: jest.requireActual('./ad-placement').AdPlacement,
-}));
-
 const AD_LABEL = /^Reklam, Yoroz Premium/;
 
 function renderAd(billingOptions) {
   const billing = createFakeBilling(billingOptions);
-  return renderApp('/', { services: { billing, AdSlot: PremiumAdBanner } });
+  return renderApp('/plateaus', {
+    responses: { 'GET /plateaus': buildPlateauList([buildPlateau()]) },
+    services: { billing, AdSlot: PremiumAdBanner },
+  });
 }
 
 it('opens the paywall from the ad', async () => {
@@ -39,6 +38,7 @@ it('activates Premium and removes the ad when Restore follows a reinstall', asyn
   fireEvent.press(await screen.findByRole('button', { name: 'Satın alımı geri yükle' }));
 
   expect(await screen.findByText('Aboneliğiniz geri yüklendi')).toBeOnTheScreen();
-  act(() => router.back());
+  await act(async () => router.back());
+  expect(screen).toHavePathname('/plateaus');
   expect(screen.queryByRole('button', { name: AD_LABEL })).not.toBeOnTheScreen();
 });

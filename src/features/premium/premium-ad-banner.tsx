@@ -10,8 +10,6 @@ import nightImage from '@assets/images/hero-night.webp';
 
 import { openPaywall } from './open-paywall';
 
-const ILLUSTRATION_WIDTH = 170;
-
 /** The production `AdSlot`: Yoroz's own advertisement for Premium. */
 export function PremiumAdBanner() {
   const { t } = useTranslation();
@@ -61,11 +59,11 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: 88,
     paddingVertical: spacing.md,
     paddingLeft: spacing.lg,
-    paddingRight: ILLUSTRATION_WIDTH / 2,
+    paddingRight: 108,
     backgroundColor: colors.brand,
     overflow: 'hidden',
   },
-  illustration: { position: 'absolute', top: 0, right: 0, bottom: 0, width: ILLUSTRATION_WIDTH },
+  illustration: { position: 'absolute', top: 0, right: 0, bottom: 0, width: 170 },
   fade: { position: 'absolute', top: 0, right: 0, bottom: 0, left: -1 },
   titleLine: {
     flexDirection: 'row',

@@ -15,6 +15,7 @@ export function PaywallHeader() {
       <View style={styles.illustration}>
         <Image
           source={nightImage}
+          contentPosition={{ bottom: '25%' }}
 
           style={StyleSheet.absoluteFill}
         />
