@@ -1,9 +1,11 @@
 import { registerRootComponent } from 'expo';
 
 import { createBackend } from '@/api/backend';
+import { startCarApp } from '@/features/car/start-car-app';
 import { PremiumAdBanner } from '@/features/premium/premium-ad-banner';
 import { Root } from '@/root';
 import type { Services } from '@/services';
+import { loadCarScreen } from '@/services/native/load-car-screen';
 import { phoneLocation } from '@/services/native/phone-location';
 import { PhoneMapView } from '@/services/native/phone-map-view';
 import { phonePush } from '@/services/native/phone-push';
@@ -25,5 +27,8 @@ const services: Services = {
   MapView: PhoneMapView,
   applySystemTheme,
 };
+
+const carScreen = loadCarScreen();
+if (carScreen) startCarApp(carScreen, services);
 
 registerRootComponent(() => <Root services={services} />);

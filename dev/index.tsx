@@ -3,9 +3,11 @@ import { type ComponentType, lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
 
 import { createBackend } from '@/api/backend';
+import { startCarApp } from '@/features/car/start-car-app';
 import { PremiumAdBanner } from '@/features/premium/premium-ad-banner';
 import { Root } from '@/root';
 import type { Services } from '@/services';
+import { loadCarScreen } from '@/services/native/load-car-screen';
 import { applySystemTheme } from '@/services/native/system-theme';
 import { storageCredentialStore } from '@test/fakes/credential-store';
 
@@ -49,6 +51,9 @@ const services: Services = {
   ),
   applySystemTheme: isBrowser ? () => undefined : applySystemTheme,
 };
+
+const carScreen = loadCarScreen();
+if (carScreen) startCarApp(carScreen, services);
 
 registerRootComponent(() => (
   <>

@@ -7,11 +7,11 @@ const CAR_MODES = /** @type {const} */ (['map', 'templates', 'off']);
 
 /**
  * @param {string} variableName
+ * @param {string | undefined} value
  * @param {CarMode} defaultMode
  * @returns {CarMode}
  */
-function readCarMode(variableName, defaultMode) {
-  const { [variableName]: value } = process.env;
+function readCarMode(variableName, value, defaultMode) {
   if (!value) return defaultMode;
   const mode = CAR_MODES.find((candidate) => candidate === value);
   if (mode) return mode;
@@ -20,9 +20,9 @@ function readCarMode(variableName, defaultMode) {
 
 function readCarModes() {
   return {
-    android: readCarMode('ANDROID_AUTO_MODE', 'map'),
+    android: readCarMode('ANDROID_AUTO_MODE', process.env.ANDROID_AUTO_MODE, 'map'),
     // A build with a CarPlay entitlement cannot be signed until Apple has granted it.
-    ios: readCarMode('CARPLAY_MODE', 'off'),
+    ios: readCarMode('CARPLAY_MODE', process.env.CARPLAY_MODE, 'off'),
   };
 }
 

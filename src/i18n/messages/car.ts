@@ -1,3 +1,65 @@
 import { defineMessages } from '../define-messages';
 
-export const car = defineMessages({ tr: {}, en: {} });
+/** Both platforms reject an app whose car screen tells the driver to use the phone. */
+export const car = defineMessages({
+  tr: {
+    menuTitle: 'Yoroz',
+    lists: {
+      routes: 'Yol süreleri',
+      incidents: 'Kazalar ve yol çalışmaları',
+      arr: 'Gelen uçuşlar',
+      dep: 'Giden uçuşlar',
+      pharmacies: 'Nöbetçi eczaneler',
+    },
+    mapButtons: { arr: 'Gelen uçuş', dep: 'Giden uçuş' },
+    statusTitle: 'Durum',
+    oldReading: 'eski veri',
+    unlisted: 'Artık listede değil',
+    incidentCount_zero: 'Bildirilmiş olay yok',
+    incidentCount_one: '{{count}} olay',
+    incidentCount_other: '{{count}} olay',
+    incidentsUnavailable: 'Güncel olay bilgisi yok',
+    noFlights: 'Yaklaşan uçuş yok',
+    noPharmacies: 'Listede açık eczane yok',
+    outdatedPharmacies: 'Eski liste, eczaneler kapalı olabilir',
+    unsortedPharmacies: 'Konum yok, yakınlığa göre sıralanamadı',
+    report: {
+      confirm: 'Diğer sürücüler görür, acil ekiplere iletilmez.',
+      sending: 'Bildiriminiz gönderiliyor…',
+      noLocation: 'Kaza bildirilemiyor',
+      denied: 'Yoroz’un konum izni olmadığı için kazanın yeri belirlenemiyor.',
+      unavailable: 'Konumunuz bulunamadı. Biraz sonra tekrar deneyin.',
+    },
+    attribution: '© OpenStreetMap',
+  },
+  en: {
+    menuTitle: 'Yoroz',
+    lists: {
+      routes: 'Route times',
+      incidents: 'Accidents and roadworks',
+      arr: 'Arrivals',
+      dep: 'Departures',
+      pharmacies: 'Duty pharmacies',
+    },
+    mapButtons: { arr: 'Arrivals', dep: 'Departures' },
+    statusTitle: 'Status',
+    oldReading: 'old data',
+    unlisted: 'No longer listed',
+    incidentCount_zero: 'No incidents reported',
+    incidentCount_one: '{{count}} incident',
+    incidentCount_other: '{{count}} incidents',
+    incidentsUnavailable: 'No current incident data',
+    noFlights: 'No upcoming flights',
+    noPharmacies: 'No open pharmacy listed',
+    outdatedPharmacies: 'Old list, pharmacies may be closed',
+    unsortedPharmacies: 'No location, not sorted by distance',
+    report: {
+      confirm: 'Other drivers will see it. Emergency services won’t.',
+      sending: 'Sending your report…',
+      noLocation: 'Can’t report the accident',
+      denied: 'Yoroz has no location access, so it can’t tell where the accident is.',
+      unavailable: 'Couldn’t find your location. Try again in a moment.',
+    },
+    attribution: '© OpenStreetMap',
+  },
+});
