@@ -9,20 +9,26 @@ import { corners, createThemedStyles, floatingShadow, spacing } from '@/theme';
 
 import { Touchable } from './touchable';
 
-const COLLAPSED_HEIGHT = 68;
+const DEFAULT_COLLAPSED_HEIGHT = 68;
 const RESTING_INDEX = 1;
 const EXPANDED_INDEX = 2;
 /** The distances from the top of the screen between which the controls fade in. */
 const CONTROLS_FADE_RANGE = { start: 180, length: 60 };
 
-interface MapSheetProps {
+export interface MapSheetProps {
   /** The height at which the sheet opens, without the bottom inset. */
   restingHeight: number;
+  /** The height of the collapsed sheet, without the footer and the bottom inset. */
+  collapsedHeight?: number;
+  /** Where the expanded sheet stops. Defaults to just below the status bar. */
+  topInset?: number;
   /** Floats on the map, and follows the sheet's top edge. */
   controls?: ReactNode;
   /** Stays visible when the sheet is collapsed. */
   header: ReactNode;
   children: ReactNode;
+  /** Stays at the bottom of the screen at every height of the sheet. */
+  footer?: ReactNode;
   /** Receives the height of the map that is covered, with the inset, while the map is in view. */
   onCoveredHeightChange?: (height: number) => void;
 }
@@ -30,9 +36,12 @@ interface MapSheetProps {
 /** A draggable, scrolling sheet over a full-screen map. */
 export function MapSheet({
   restingHeight,
+  collapsedHeight = DEFAULT_COLLAPSED_HEIGHT,
+  topInset,
   controls,
   header,
   children,
+  footer,
   onCoveredHeightChange,
 }: MapSheetProps) {
   const { t } = useTranslation();
@@ -40,7 +49,9 @@ export function MapSheet({
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(RESTING_INDEX);
   const sheetTop = useSharedValue(0);
-  const heights = [COLLAPSED_HEIGHT + insets.bottom, restingHeight + insets.bottom];
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomInset = footer ? footerHeight : insets.bottom;
+  const heights = [collapsedHeight + bottomInset, restingHeight + insets.bottom];
 
   const controlsStyle = useAnimatedStyle(() => {
     const opacity = Math.min(
@@ -67,7 +78,7 @@ export function MapSheet({
         accessibilityLabel={null}
         index={index}
         snapPoints={[...heights, '100%']}
-        topInset={insets.top + spacing.sm}
+        topInset={topInset ?? insets.top + spacing.sm}
         enableDynamicSizing={false}
         animateOnMount={false}
         animatedPosition={sheetTop}
@@ -87,12 +98,18 @@ export function MapSheet({
             <View style={styles.handleBar} />
           </Touchable>
         </View>
-        <BottomSheetScrollView
-          contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
-        >
+        <BottomSheetScrollView contentContainerStyle={{ paddingBottom: bottomInset + spacing.lg }}>
           {children}
         </BottomSheetScrollView>
       </BottomSheet>
+      {footer && (
+        <View
+          style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          {footer}
+        </View>
+      )}
     </>
   );
 }
@@ -107,6 +124,17 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   header: { paddingHorizontal: spacing.lg, paddingTop: spacing.xl, paddingBottom: spacing.md },
+  footer: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.separator,
+    backgroundColor: colors.surface,
+  },
   handle: {
     position: 'absolute',
     top: 0,

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildIncident } from '@test/builders/incident';
 import { buildList } from '@test/builders/list';
@@ -7,6 +7,7 @@ import { advanceTime } from '@test/clock';
 import { createFakeLocation, MEYDAN_POSITION } from '@test/fakes/location';
 import { buildProblemResponse, stallRequest } from '@test/fakes/server';
 import { setAppState, setNetworkConnected } from '@test/phone-state';
+import { pressButton } from '@test/press-button';
 import { renderApp } from '@test/render-app';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
@@ -27,11 +28,6 @@ function renderTraffic({ response = PENDING_ACCIDENT, location = createFakeLocat
     },
     services: { location },
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(1);
 }
 
 async function submitReport() {

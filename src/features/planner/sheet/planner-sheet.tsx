@@ -1,0 +1,99 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFreshness } from '@/api/use-freshness';
+import { MapSheet, type MapSheetProps } from '@/components/map-sheet';
+import { MessageState } from '@/components/message-state';
+import { QueryContent } from '@/components/query-content';
+import { TRAFFIC_STALE_AFTER_MS } from '@/features/routes/route-rules';
+import { spacing } from '@/theme';
+
+import type { Journey } from '../use-journey';
+import type { PlanResult } from '../use-route-plan';
+import { DirectionsButton } from './directions-button';
+import { EndpointPromptButton, EndpointSuggestions } from './endpoint-prompt';
+import { PlanDetails } from './plan-details';
+import { PlanSkeleton, PlanSummary } from './plan-summary';
+import { SheetHeading } from './sheet-heading';
+
+const COLLAPSED_HEIGHT = 92;
+
+type SheetContent = Pick<MapSheetProps, 'header' | 'children' | 'footer'>;
+
+interface PlannerSheetProps extends Omit<MapSheetProps, keyof SheetContent> {
+  journey: Journey;
+  query: UseQueryResult<PlanResult>;
+}
+
+/** One sheet for every state, so that it keeps its position when its content changes. */
+export function PlannerSheet({ journey, query, ...layout }: PlannerSheetProps) {
+  const content = useSheetContent(journey, query);
+  return <MapSheet collapsedHeight={COLLAPSED_HEIGHT} {...layout} {...content} />;
+}
+
+function useSheetContent(journey: Journey, query: UseQueryResult<PlanResult>): SheetContent {
+  const { t } = useTranslation();
+  // The server computes a plan on request, so the time of the response is the time of its data.
+  const plannedAt = new Date(query.dataUpdatedAt).toISOString();
+  const freshness = useFreshness(query, plannedAt, TRAFFIC_STALE_AFTER_MS);
+  const { promptedField, locationProblem } = journey;
+  const plan = query.data?.plan;
+
+  if (promptedField) {
+    return {
+      header: (
+        <SheetHeading
+          title={t(`planner.${promptedField}.prompt`)}
+          message={t('planner.promptHint')}
+        />
+      ),
+      children: <EndpointSuggestions field={promptedField} locationProblem={locationProblem} />,
+      footer: <EndpointPromptButton field={promptedField} />,
+    };
+  }
+  if (!plan) {
+    return {
+      header: null,
+      children: (
+        <QueryContent query={query} skeleton={<PlanSkeleton />}>
+          {({ refusal }) =>
+            refusal && (
+              <MessageState
+                icon="trail-sign"
+                title={t(`planner.refusal.${refusal}.title`)}
+                message={t(`planner.refusal.${refusal}.message`)}
+              />
+            )
+          }
+        </QueryContent>
+      ),
+      footer: <DirectionsButton journey={journey} />,
+    };
+  }
+  if (plan.isDetour) {
+    return {
+      header: (
+        <SheetHeading title={t('planner.detour.title')} message={t('planner.detour.message')} />
+      ),
+      children: (
+        <>
+          <View style={styles.detour}>
+            <DirectionsButton journey={journey} />
+            <PlanSummary plan={plan} />
+          </View>
+          <PlanDetails plan={plan} freshness={freshness} />
+        </>
+      ),
+    };
+  }
+  return {
+    header: <PlanSummary plan={plan} />,
+    children: <PlanDetails plan={plan} freshness={freshness} />,
+    footer: <DirectionsButton journey={journey} />,
+  };
+}
+
+const styles = StyleSheet.create({
+  detour: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});
