@@ -14,6 +14,8 @@ test('the plan switches from the coastal road to Tanjant when the coast jams', a
   await page.getByRole('button', { name: 'Değirmendere', exact: true }).click();
   const legs = page.getByRole('group', { name: 'Güzergâh' }).getByRole('button');
   await expect(legs).toHaveText([/^Sahil Yolu/]);
+  // A trial click fails when the sheet has collapsed behind its footer.
+  await legs.click({ trial: true });
 
   await standIn.setControl('routes/coastal-eastbound', { ratio: 3 });
 

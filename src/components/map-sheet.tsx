@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -47,6 +48,10 @@ export function MapSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A covered screen can have no height, which makes the library collapse the sheet. The sheet is
+  // unmounted for that time, and returns at the `index` that it had while the screen was focused.
+  const isFocused = useIsFocused();
+  const [hasHeight, setHasHeight] = useState(true);
   const [index, setIndex] = useState(RESTING_INDEX);
   const sheetTop = useSharedValue(0);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -63,45 +68,53 @@ export function MapSheet({
   });
 
   function handleChange(nextIndex: number): void {
+    if (!isFocused) return;
     setIndex(nextIndex);
     const height = heights[nextIndex];
     if (height !== undefined) onCoveredHeightChange?.(height);
   }
 
   return (
-    <>
+    <View
+      style={styles.container}
+      onLayout={(event) => setHasHeight(event.nativeEvent.layout.height > 0)}
+    >
       <Animated.View style={[styles.controls, controlsStyle]}>{controls}</Animated.View>
-      <BottomSheet
-        // An accessible sheet would be one element, and hide its rows from VoiceOver.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        index={index}
-        snapPoints={[...heights, '100%']}
-        topInset={topInset ?? insets.top + spacing.sm}
-        enableDynamicSizing={false}
-        animateOnMount={false}
-        animatedPosition={sheetTop}
-        handleComponent={null}
-        backgroundComponent={null}
-        style={styles.sheet}
-        onChange={handleChange}
-      >
-        <View style={styles.header}>
-          {header}
-          <Touchable
-            accessibilityLabel={t('common.resizeSheet')}
-            aria-expanded={index === EXPANDED_INDEX}
-            onPress={() => setIndex(index === RESTING_INDEX ? EXPANDED_INDEX : RESTING_INDEX)}
-            style={styles.handle}
+      {hasHeight && (
+        <BottomSheet
+          // An accessible sheet would be one element, and hide its rows from VoiceOver.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          index={index}
+          snapPoints={[...heights, '100%']}
+          topInset={topInset ?? insets.top + spacing.sm}
+          enableDynamicSizing={false}
+          animateOnMount={false}
+          animatedPosition={sheetTop}
+          handleComponent={null}
+          backgroundComponent={null}
+          style={styles.sheet}
+          onChange={handleChange}
+        >
+          <View style={styles.header}>
+            {header}
+            <Touchable
+              accessibilityLabel={t('common.resizeSheet')}
+              aria-expanded={index === EXPANDED_INDEX}
+              onPress={() => setIndex(index === RESTING_INDEX ? EXPANDED_INDEX : RESTING_INDEX)}
+              style={styles.handle}
+            >
+              <View style={styles.handleBar} />
+            </Touchable>
+          </View>
+          <BottomSheetScrollView
+            contentContainerStyle={{ paddingBottom: bottomInset + spacing.lg }}
           >
-            <View style={styles.handleBar} />
-          </Touchable>
-        </View>
-        <BottomSheetScrollView contentContainerStyle={{ paddingBottom: bottomInset + spacing.lg }}>
-          {children}
-        </BottomSheetScrollView>
-      </BottomSheet>
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      )}
       {footer && (
         <View
           style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
@@ -110,11 +123,12 @@ export function MapSheet({
           {footer}
         </View>
       )}
-    </>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   controls: { position: 'absolute', right: 0, bottom: '100%', left: 0, pointerEvents: 'box-none' },
   sheet: {
     ...corners.sheet,

@@ -11,7 +11,7 @@ import type { RoutePlan, RoutePlanLeg } from './use-route-plan';
 
 const LEG_WIDTH = 5;
 const CONNECTOR_WIDTH = 2.5;
-const FOCUS_MARGIN_M = 150;
+const FOCUS_MARGIN_M = 300;
 
 const ENDPOINT_PINS = [
   { field: 'origin', icon: 'navigate', color: 'accent' },

@@ -15,7 +15,7 @@ import { buildEndpointMarkers, buildPlanLines, computeJourneyBounds } from './pl
 import type { Journey } from './use-journey';
 import type { RoutePlan } from './use-route-plan';
 
-const NETWORK_LINE_STYLE = { width: 2.5, offsetM: 30, isDimmed: true };
+const NETWORK_LINE_STYLE = { width: 3, offsetM: 15, isDimmed: true };
 
 interface PlannerMapProps {
   journey: Journey;

@@ -15,7 +15,7 @@ import { PlannerSheet } from './sheet/planner-sheet';
 import { useJourney } from './use-journey';
 import { useRoutePlan } from './use-route-plan';
 
-const SHEET_HEIGHT_FRACTION = 0.43;
+const SHEET_HEIGHT_FRACTION = 0.48;
 const ENDPOINT_CARD_HEIGHT = 101;
 
 export function PlannerScreen() {
@@ -37,9 +37,9 @@ export function PlannerScreen() {
         journey={journey}
         plan={query.data?.plan}
         padding={{
-          top: headerHeight + ENDPOINT_CARD_HEIGHT + spacing.xl,
+          top: headerHeight + ENDPOINT_CARD_HEIGHT + spacing.xxl,
           right: spacing.xl,
-          bottom: coveredHeight + spacing.lg,
+          bottom: coveredHeight + spacing.xl,
           left: spacing.xl,
         }}
       />
