@@ -1,5 +1,5 @@
-// Expo's runtime replaces `fetch` when it loads, so it must load before the fake server.
-import 'expo';
+// Generating this automatic mock reloads Expo's runtime, which would replace the fake `fetch`.
+import 'expo-haptics';
 
 import { fireEvent, screen } from '@testing-library/react-native';
 
