@@ -104,8 +104,8 @@ const useStyles = createThemedStyles((colors) => ({
   pill: {
     position: 'absolute',
     top: 10,
-    right: 36,
-    left: spacing.sm,
+    right: 34,
+    left: 6,
     alignItems: 'flex-start',
   },
   favourite: { position: 'absolute', top: 0, right: 0 },
