@@ -21,7 +21,7 @@ const FEATURE_ORDER = [
   'navigation',
 ];
 const SHARED_DIRECTORIES = ['api', 'components', 'i18n', 'lib', 'services', 'stores', 'theme'];
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.{spec,test}.{ts,tsx}', 'test/**', 'e2e/**'];
 
 const importZones = [
   { target: ['./src', './index.tsx'], from: ['./dev', './test'] },

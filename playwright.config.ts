@@ -39,6 +39,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'bench', testDir: 'bench', testMatch: '*.spec.ts', timeout: 600_000 },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

@@ -1,15 +1,10 @@
-import path from 'node:path';
-
 import { test as baseTest, expect } from '@playwright/test';
-import express from 'express';
 
+import { setAddresses, startPreviewServer } from './preview-server';
 import { loadServerEnvironment } from '../dev/server-environment';
 import { startStandIn } from '../dev/stand-in';
 import { createTemporaryDatabase } from '../scripts/database';
-import { startHttpServer } from '../scripts/http-server';
 import { type ServerProcess, startServerProcess } from '../scripts/server-process';
-
-const PREVIEW_DIRECTORY = path.resolve('dev/dist');
 
 interface Fixtures {
   /** Control bodies by path, applied before the server's first read. Set it with `test.use`. */
@@ -24,10 +19,7 @@ export const test = baseTest.extend<Fixtures>({
 
   // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring pattern.
   baseURL: async ({}, provide) => {
-    const app = express()
-      .use(express.static(PREVIEW_DIRECTORY))
-      .use((_request, response) => response.sendFile('index.html', { root: PREVIEW_DIRECTORY }));
-    const preview = await startHttpServer(app);
+    const preview = await startPreviewServer();
     await provide(preview.url);
     preview.close();
   },
@@ -58,12 +50,7 @@ export const test = baseTest.extend<Fixtures>({
   page: async ({ page, server, standIn }, provide) => {
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
-    await page.addInitScript(
-      (addresses) => {
-        globalThis.YOROZ_ADDRESSES = addresses;
-      },
-      { serverUrl: server.url, standInUrl: standIn.url },
-    );
+    await setAddresses(page, server.url, standIn.url);
     await provide(page);
     expect(pageErrors).toEqual([]);
   },
