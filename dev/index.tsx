@@ -1,3 +1,5 @@
+import './preview.css';
+
 import { registerRootComponent } from 'expo';
 import { type ComponentType, lazy, Suspense } from 'react';
 import { Platform } from 'react-native';

@@ -1,6 +1,3 @@
-// Generating this automatic mock reloads Expo's runtime, which would replace the fake `fetch`.
-import 'expo-haptics';
-
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { useAlertPreferencesStore } from '@/stores/alert-preferences';

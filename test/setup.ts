@@ -1,3 +1,5 @@
+// Jest builds this mock by loading the package, which would replace a test's fake `fetch`.
+import 'expo-haptics';
 import 'expo-router/testing-library';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';

@@ -18,6 +18,10 @@ export function createPharmacyRouter(): Router {
   let delayDays = 0;
   const router = Router();
 
+  router.get('/controls/pharmacies', (_request, response) => {
+    response.json({ delayDays });
+  });
+
   router.put('/controls/pharmacies', (request, response) => {
     delayDays = v.parse(controlSchema, request.body).delayDays;
     response.sendStatus(204);

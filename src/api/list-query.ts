@@ -1,4 +1,4 @@
-import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type Query, queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/time';
@@ -33,6 +33,10 @@ export function createListQuery<T>(
     gcTime: Infinity,
     meta: { isList: true },
   });
+}
+
+export function isListQuery(query: Query): boolean {
+  return query.meta?.isList === true;
 }
 
 /** Fetches and polls only while the calling screen is visible. */

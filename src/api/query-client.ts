@@ -11,6 +11,8 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 import { AppState } from 'react-native';
 import * as v from 'valibot';
 
+import { isListQuery } from './list-query';
+
 export const QUERY_CACHE_KEY = 'yoroz.query-cache';
 
 const listSchema = v.object({ items: v.array(v.object({})), updatedAt: v.nullable(v.string()) });
@@ -61,8 +63,7 @@ export async function persistListQueries(queryClient: QueryClient): Promise<void
     ...options,
     // The default would drop a list as soon as one refresh of it fails.
     dehydrateOptions: {
-      shouldDehydrateQuery: (query) =>
-        query.meta?.isList === true && query.state.data !== undefined,
+      shouldDehydrateQuery: (query) => isListQuery(query) && query.state.data !== undefined,
     },
   });
 }

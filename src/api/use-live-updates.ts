@@ -6,6 +6,7 @@ import { useIsForeground } from '@/lib/use-is-foreground';
 import { useServices } from '@/services';
 
 import type { Backend } from './backend';
+import { isListQuery } from './list-query';
 import { useIsOnline } from './use-freshness';
 
 const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
@@ -22,10 +23,7 @@ function connectToUpdates({ baseUrl, queryClient }: Backend): () => void {
     socket.onopen = () => {
       reconnectDelayMs = SECOND_MS;
       // Changes are not announced again after a disconnection.
-      void queryClient.invalidateQueries(
-        { predicate: (query) => query.meta?.isList === true },
-        { cancelRefetch: false },
-      );
+      void queryClient.invalidateQueries({ predicate: isListQuery }, { cancelRefetch: false });
     };
     socket.onmessage = (event) => {
       const message = v.safeParse(messageSchema, event.data);

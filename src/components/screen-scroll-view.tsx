@@ -3,11 +3,12 @@ import { type Ref, useState } from 'react';
 import { RefreshControl, ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { isListQuery } from '@/api/list-query';
 import { spacing, useTheme } from '@/theme';
 
 export interface ScreenScrollViewProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
-  /** Adds pull to refresh, which refetches every query of the visible screen. */
+  /** Adds pull to refresh, which refetches every list of the visible screen. */
   isRefreshable?: boolean;
 }
 
@@ -24,7 +25,7 @@ export function ScreenScrollView({
 
   async function refreshQueries(): Promise<void> {
     setIsRefreshing(true);
-    await queryClient.refetchQueries({ type: 'active' });
+    await queryClient.refetchQueries({ type: 'active', predicate: isListQuery });
     setIsRefreshing(false);
   }
 

@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     minHeight: 44,
     marginVertical: -6,
   },
-  action: { justifyContent: 'center' },
+  action: { alignItems: 'flex-end', justifyContent: 'center' },
 });

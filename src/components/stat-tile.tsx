@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { Freshness } from '@/api/freshness';
 import { type ColorName, corners, spacing, useTheme } from '@/theme';
 
 import { Icon, type IconName } from './icon';
@@ -14,6 +15,19 @@ interface StatTileProps {
   value: string | undefined;
   color?: ColorName;
   onPress?: () => void;
+}
+
+function isAwaitingResponse(freshness: Freshness): boolean {
+  return (
+    freshness.status === 'loading' ||
+    (freshness.status === 'stale' && freshness.cause === 'refreshing')
+  );
+}
+
+/** A tile has no room for a stale label, so it shows `value` only when all its sources are live. */
+export function formatLiveValue(value: string, sources: Freshness[]): string | undefined {
+  if (sources.some(isAwaitingResponse)) return undefined;
+  return sources.every(({ status }) => status === 'live') ? value : '–';
 }
 
 /** One of a row of equally wide tiles. */

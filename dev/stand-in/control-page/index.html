@@ -64,6 +64,8 @@
     <script type="module" src="billing.js"></script>
     <script type="module" src="pushes.js"></script>
     <script type="module" src="cameras.js"></script>
+    <script type="module" src="weather.js"></script>
+    <script type="module" src="pharmacies.js"></script>
     <script type="module" src="routes.js"></script>
   </body>
 </html>

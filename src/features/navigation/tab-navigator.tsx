@@ -78,9 +78,9 @@ function AndroidTabs() {
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelStyle: {
           fontFamily: fontFamilies.regular,
-          fontSize: 11,
+          fontSize: 10.5,
           lineHeight: 14,
-          marginHorizontal: -4,
+          letterSpacing: -0.1,
         },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
       }}

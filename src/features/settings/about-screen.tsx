@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { Image } from 'expo-image';
 import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -55,6 +56,16 @@ export function AboutScreen() {
         ))}
       </Card>
       <Card>
+        <ListRow
+          icon="shield-checkmark"
+          title={t('premium.privacy.title')}
+          onPress={() => router.push('/privacy')}
+        />
+        <ListRow
+          icon="document-text"
+          title={t('premium.terms.title')}
+          onPress={() => router.push('/terms')}
+        />
         <DeleteDataRow />
       </Card>
     </StackScreen>

@@ -4,7 +4,24 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { useCameraPreferencesStore } from '@/stores/camera-preferences';
 import { themes } from '@/theme';
 import { storageCredentialStore } from '@test/fakes/credential-store';
+import { pressButton } from '@test/press-button';
 import { renderApp, terminateApp } from '@test/render-app';
+
+it.each([
+  [/^Kameralar/, '/cameras'],
+  [/^Nöbetçi eczaneler/, '/pharmacies'],
+  [/^Rota planla/, '/planner'],
+  [/^Bildirimler/, '/alerts'],
+  [/^Sesli komutlar/, '/voice'],
+  [/^Premium/, '/premium'],
+])('opens the More row %s at %s', async (name, expectedPath) => {
+  await renderApp('/more');
+
+  await pressButton(name);
+
+  expect(screen).toHavePathname(expectedPath);
+  expect(screen.queryByText('Sayfa bulunamadı')).not.toBeOnTheScreen();
+});
 
 describe('appearance', () => {
   it('applies the light theme', async () => {

@@ -2,6 +2,15 @@ import { defineMessages } from '../define-messages';
 
 export const settings = defineMessages({
   tr: {
+    more: {
+      cameras: 'Şehirden canlı görüntüler',
+      pharmacies: 'Tüm ilçelerde bugün açık olanlar',
+      planner: 'Ana yollardan en hızlı güzergâh',
+      alerts: 'Yol uyarıları, özetler ve hatırlatıcılar',
+      voice: 'Direksiyondayken trafiği dinleyin',
+      premium: 'Reklamsız, tüm özellikler açık',
+      premiumActive: 'Etkin',
+    },
     appearance: {
       title: 'Görünüm ve dil',
       theme: 'Tema',
@@ -46,6 +55,15 @@ export const settings = defineMessages({
     },
   },
   en: {
+    more: {
+      cameras: 'Live views of the city',
+      pharmacies: 'On duty today in every district',
+      planner: 'The fastest way by the main roads',
+      alerts: 'Road alerts, summaries and reminders',
+      voice: 'Hear the traffic while you drive',
+      premium: 'No ads, every feature unlocked',
+      premiumActive: 'Active',
+    },
     appearance: {
       title: 'Appearance and language',
       theme: 'Theme',

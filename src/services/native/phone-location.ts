@@ -27,7 +27,11 @@ export const phoneLocation: LocationService = {
         () => reject(new Error(`No position fix within ${FIX_TIMEOUT_MS} ms`)),
         FIX_TIMEOUT_MS,
       );
-      void Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
+      void Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.High,
+        // Home asks for a fix at launch, when Android must not show a dialog.
+        mayShowUserSettingsDialog: false,
+      })
         .then((location) => resolve(convertLocation(location)), reject)
         .finally(() => clearTimeout(timer));
     }),

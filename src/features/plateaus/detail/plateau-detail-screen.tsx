@@ -6,6 +6,8 @@ import { NotFoundScreen } from '@/components/not-found-screen';
 import { QueryContent } from '@/components/query-content';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { StaleBanner } from '@/components/stale-banner';
+import { SnowAlertToggle } from '@/features/alerts/snow-alert-toggle';
+import { PlateauCamera } from '@/features/cameras/plateau-camera';
 import { corners, spacing } from '@/theme';
 
 import { ForecastCard } from './forecast-card';
@@ -40,6 +42,8 @@ export function PlateauDetailScreen() {
                   <WarningBanners plateau={plateau} freshness={freshness} />
                   <PlateauStatTiles plateau={plateau} />
                   {plateau.updatedAt !== null && <ForecastCard plateau={plateau} />}
+                  <SnowAlertToggle plateauId={plateau.id} />
+                  <PlateauCamera plateauId={plateau.id} />
                 </>
               )
             }

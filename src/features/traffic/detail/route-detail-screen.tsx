@@ -8,6 +8,7 @@ import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { StackScreen } from '@/components/stack-screen';
 import { StaleBanner } from '@/components/stale-banner';
 import { FollowRouteCard } from '@/features/alerts/follow/follow-route-card';
+import { RoadCameras } from '@/features/cameras/road-cameras';
 import { findRoadRoutes, TRAFFIC_STALE_AFTER_MS } from '@/features/routes/route-rules';
 import { formatDirection } from '@/features/routes/route-text';
 import { useRoutes } from '@/features/routes/use-routes';
@@ -53,6 +54,7 @@ export function RouteDetailScreen() {
       <FollowRouteCard routeId={route.id} />
       <HistoryCard key={route.id} route={route} />
       <RoadIncidentsCard roadRoutes={roadRoutes} />
+      <RoadCameras roadRoutes={roadRoutes} />
     </StackScreen>
   );
 }

@@ -1,0 +1,21 @@
+import { seedStore } from '../seed-store';
+import { captureScreen, t, test } from './fixtures';
+
+test.use({ initialControls: { location: { permission: 'granted' } } });
+
+test('home of a returning user, top to bottom', async ({ page }) => {
+  await seedStore(page, 'camera-preferences', {
+    favourites: ['degirmendere', 'ganita', 'uzungol'],
+  });
+  await seedStore(page, 'alert-preferences', { followedRoutes: ['coastal-westbound'] });
+  await page.goto('/');
+  await page.getByText('Ganita').first().waitFor();
+  await captureScreen(page, 'home-returning', page.getByText(t('routes.delay', { minutes: 8 })));
+
+  await page.mouse.move(100, 400);
+  await page.mouse.wheel(0, 580);
+  await captureScreen(page, 'home-scrolled', page.getByText('Ganita'));
+
+  await page.mouse.wheel(0, 2000);
+  await captureScreen(page, 'home-end', page.getByText('Ganita'));
+});
