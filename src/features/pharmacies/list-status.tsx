@@ -21,8 +21,9 @@ function formatDutyDate(dutyDate: string, language: string): string {
 
 function ListStatusPill({ outdatedDutyDate, freshness }: ListStatusProps) {
   const { t } = useTranslation();
-  if (outdatedDutyDate)
+  if (outdatedDutyDate) {
     return <StatusPill label={t('pharmacies.outdated.label')} dotColor="warning" />;
+  }
   if (freshness.status === 'stale') return <FreshnessPill freshness={freshness} />;
   return <StatusPill label={t('pharmacies.current.label')} dotColor="success" />;
 }

@@ -1,7 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
 
-import { Providers } from '@/providers';
 import {
   buildDistantPharmacy,
   buildEmptyPharmacyList,
@@ -9,32 +7,22 @@ import {
   buildPharmacy,
   buildPharmacyList,
 } from '@test/builders/pharmacy';
-import { advanceTime, getTimestampMinutesAgo } from '@test/clock';
+import { getTimestampMinutesAgo } from '@test/clock';
 import { createFakeLocation } from '@test/fakes/location';
-import { installFakeServer } from '@test/fakes/server';
-import { createFakeServices } from '@test/render-app';
-
-import { NearestPharmacyCard } from './nearest-pharmacy-card';
-import { PharmacyStatTile } from './pharmacy-stat-tile';
+import { renderApp } from '@test/render-app';
 
 const ENDED_PHARMACY = buildPharmacy({ dutyEndsAt: getTimestampMinutesAgo(1) });
 
-async function renderComponent(
-  Component,
-  { list = buildPharmacyList(), permission = 'granted' } = {},
-) {
-  installFakeServer({ 'GET /pharmacies': list });
-  const services = createFakeServices({ location: createFakeLocation({ permission }) });
-  renderRouter(
-    { index: Component, pharmacies: () => null },
-    { wrapper: ({ children }) => <Providers services={services}>{children}</Providers> },
-  );
-  await advanceTime(1);
+function renderHome({ list = buildPharmacyList(), permission = 'granted' } = {}) {
+  return renderApp('/', {
+    responses: { 'GET /pharmacies': list },
+    services: { location: createFakeLocation({ permission }) },
+  });
 }
 
 describe('NearestPharmacyCard', () => {
   it('shows the nearest pharmacy with its landmark', async () => {
-    await renderComponent(NearestPharmacyCard);
+    await renderHome();
 
     expect(await screen.findByText('Ortahisar · Meydan Parkı karşısı')).toBeOnTheScreen();
   });
@@ -42,7 +30,7 @@ describe('NearestPharmacyCard', () => {
   it('skips a nearer pharmacy whose duty has ended', async () => {
     const list = buildPharmacyList([buildDistantPharmacy(), ENDED_PHARMACY]);
 
-    await renderComponent(NearestPharmacyCard, { list });
+    await renderHome({ list });
 
     expect(await screen.findByText('Poyraz Eczanesi')).toBeOnTheScreen();
   });
@@ -53,20 +41,20 @@ describe('NearestPharmacyCard', () => {
       ENDED_PHARMACY,
     ]);
 
-    await renderComponent(NearestPharmacyCard, { list });
+    await renderHome({ list });
 
     expect(await screen.findByText(/^En yakın açık eczane belirlenemedi/)).toBeOnTheScreen();
   });
 
   it('names no pharmacy when location is denied', async () => {
-    await renderComponent(NearestPharmacyCard, { permission: 'denied' });
+    await renderHome({ permission: 'denied' });
 
     expect(await screen.findByText('Konum izni kapalı')).toBeOnTheScreen();
     expect(screen.queryByText(/Eczanesi$/)).not.toBeOnTheScreen();
   });
 
   it('warns about an outdated list', async () => {
-    await renderComponent(NearestPharmacyCard, { list: buildOutdatedPharmacyList() });
+    await renderHome({ list: buildOutdatedPharmacyList() });
 
     expect(await screen.findByText('Bugünün listesi henüz alınamadı')).toBeOnTheScreen();
   });
@@ -79,17 +67,14 @@ describe('PharmacyStatTile', () => {
     ['no figure from an outdated list', { list: buildOutdatedPharmacyList() }, 'Eski liste: –'],
     ['no figure without a list', { list: buildEmptyPharmacyList() }, 'Eczane: –'],
   ])('shows %s', async (_description, options, name) => {
-    await renderComponent(PharmacyStatTile, options);
+    await renderHome(options);
 
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   });
 });
 
-it.each([
-  ['En yakın nöbetçi eczane', NearestPharmacyCard],
-  ['Eczane: 450 m', PharmacyStatTile],
-])('opens the list from "%s"', async (name, Component) => {
-  await renderComponent(Component);
+it.each(['En yakın nöbetçi eczane', 'Eczane: 450 m'])('opens the list from "%s"', async (name) => {
+  await renderHome();
 
   fireEvent.press(await screen.findByRole('button', { name }));
 

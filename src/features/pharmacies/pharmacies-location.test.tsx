@@ -6,6 +6,7 @@ import { advanceTime, START_TIME } from '@test/clock';
 import { createFakeLocation, MEYDAN_POSITION } from '@test/fakes/location';
 import { stallRequest } from '@test/fakes/server';
 import { setAppState } from '@test/phone-state';
+import { pressButton } from '@test/press-button';
 import { renderApp } from '@test/render-app';
 
 const NAMES_BY_DISTANCE = ['Liman Eczanesi', 'Poyraz Eczanesi'];
@@ -115,14 +116,42 @@ it('shows no distance from a fix that is an hour old', async () => {
   expect(screen.queryByText('450 m')).not.toBeOnTheScreen();
 });
 
-it('repeats a failed fix only when the user asks', async () => {
-  const location = createFakeLocation({ permission: 'granted' });
-  location.getCurrentPosition.mockRejectedValueOnce(new Error('Location is off'));
-  await renderWithLocation(location);
-  await screen.findByText('Konumunuz bulunamadı');
-  await resumeApp();
+describe('after a failed fix', () => {
+  async function renderWithFailedFix() {
+    const location = createFakeLocation({ permission: 'granted' });
+    location.getCurrentPosition.mockRejectedValueOnce(new Error('Location is off'));
+    await renderWithLocation(location);
+    await screen.findByText('Konumunuz bulunamadı');
+    return location;
+  }
 
-  fireEvent.press(screen.getByRole('button', { name: /^Konumunuz bulunamadı/ }));
+  it.each([
+    ['the banner is pressed', () => pressButton(/^Konumunuz bulunamadı/)],
+    ['the app is resumed', resumeApp],
+    ['two minutes have passed', () => advanceTime(2 * MINUTE_MS)],
+  ])('locates again when %s', async (_trigger, triggerAttempt) => {
+    await renderWithFailedFix();
 
-  expect(await screen.findByText('450 m')).toBeOnTheScreen();
+    await triggerAttempt();
+
+    expect(await screen.findByText('450 m')).toBeOnTheScreen();
+  });
+
+  it('keeps the banner during an automatic attempt', async () => {
+    const location = await renderWithFailedFix();
+    location.getCurrentPosition.mockImplementation(stallRequest);
+
+    await resumeApp();
+
+    expect(screen.getByText('Konumunuz bulunamadı')).toBeOnTheScreen();
+  });
+
+  it('shows progress during an attempt that the user started', async () => {
+    const location = await renderWithFailedFix();
+    location.getCurrentPosition.mockImplementation(stallRequest);
+
+    await pressButton(/^Konumunuz bulunamadı/);
+
+    expect(screen.getByText('Konumunuz bulunuyor…')).toBeOnTheScreen();
+  });
 });

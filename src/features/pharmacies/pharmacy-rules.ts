@@ -30,7 +30,7 @@ export function hasEarlyDutyEnd(pharmacy: Pharmacy): boolean {
   return Date.parse(pharmacy.dutyEndsAt) < getDutyDayEnd(pharmacy.dutyDate);
 }
 
-export function getPharmacyPosition({ lat, lng }: Pharmacy): Position | null {
+function getPharmacyPosition({ lat, lng }: Pharmacy): Position | null {
   return lat === null || lng === null ? null : { lat, lng };
 }
 

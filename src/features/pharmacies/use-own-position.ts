@@ -1,6 +1,8 @@
-import { type Query, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
 
+import { hasLastRequestFailed } from '@/api/freshness';
 import type { Position } from '@/lib/geometry';
 import { getAgeMs, MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { useNow } from '@/lib/use-now';
@@ -18,43 +20,41 @@ export interface OwnPosition {
   retryFix: () => void;
 }
 
-/** Android shows a dialog for each attempt while location is off, so only the user repeats one. */
-function canRefreshFix(query: Query<Position>): boolean {
-  return query.state.status !== 'error';
-}
-
 /** Follows the phone's position while the screen is visible. It never asks for permission. */
 export function useOwnPosition(): OwnPosition {
   const { location } = useServices();
   const { permission } = useLocation();
   const now = useNow();
+  const [isRetrying, setIsRetrying] = useState(false);
   const activation = { enabled: permission === 'granted', subscribed: useIsFocused() };
   const lastKnownQuery = useQuery({
     ...activation,
     queryKey: ['own-position', 'last-known'],
     queryFn: () => location.getLastKnownPosition(),
   });
-  const fixQuery = useQuery<Position>({
+  const fixQuery = useQuery({
     ...activation,
     queryKey: ['own-position', 'fix'],
     queryFn: () => location.getCurrentPosition(),
     staleTime: FIX_REUSE_MS,
-    refetchInterval: (query) => canRefreshFix(query) && FIX_INTERVAL_MS,
-    refetchOnMount: canRefreshFix,
-    refetchOnWindowFocus: canRefreshFix,
-    refetchOnReconnect: false,
-    retryOnMount: false,
+    refetchInterval: FIX_INTERVAL_MS,
   });
 
-  const retryFix = () => void fixQuery.refetch();
-  if (permission !== 'granted')
+  function retryFix(): void {
+    setIsRetrying(true);
+    void fixQuery.refetch().finally(() => setIsRetrying(false));
+  }
+
+  if (permission !== 'granted') {
     return { status: permission ?? 'unknown', position: null, retryFix };
+  }
 
   const position = [fixQuery, lastKnownQuery].find(
     (query) => query.data && getAgeMs(query.dataUpdatedAt, now) <= MAX_POSITION_AGE_MS,
   )?.data;
   if (position) return { status: 'found', position, retryFix };
 
-  const hasFixFailed = fixQuery.isError && !fixQuery.isFetching;
+  // An automatic attempt keeps the status, so that the content below its banner does not move.
+  const hasFixFailed = hasLastRequestFailed(fixQuery) && !isRetrying;
   return { status: hasFixFailed ? 'unavailable' : 'locating', position: null, retryFix };
 }

@@ -25,7 +25,7 @@ export const pharmacies = defineMessages({
     },
     directions: {
       label: 'Yol tarifi',
-      noPosition: 'Konumu yok, yol tarifi adrese göre verilir',
+      noPosition: 'Harita konumu yok, yol tarifi adrese göre verilir',
       failed: 'Harita uygulaması açılamadı.',
     },
     location: {
