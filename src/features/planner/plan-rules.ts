@@ -26,6 +26,10 @@ export function getTotalMinutes(plan: RoutePlan): DisplayedMinutes {
     );
 }
 
+export function hasClosedLeg(plan: RoutePlan): boolean {
+  return plan.legs.some((leg) => leg.isClosed);
+}
+
 /** A closed road has no traffic, so its reading would often colour it green. */
 export function getLegLevel(leg: RoutePlanLeg): FlowLevel {
   return leg.isClosed ? 'jammed' : (leg.level ?? 'unknown');

@@ -1,21 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime } from '@test/clock';
-import { createFakeLocation, MEYDAN_POSITION } from '@test/fakes/location';
+import { MEYDAN_POSITION } from '@test/fakes/location';
 import { pressButton } from '@test/press-button';
 import { terminateApp } from '@test/render-app';
-import { renderPlanner } from '@test/render-planner';
-
-const KTU_POSITION = { lat: 40.996, lng: 39.769 };
-const PIN_POSITION = { lat: 40.9911, lng: 39.6822 };
-
-const getLastPlanRequest = (server) => server.getRequests('POST /route-plans').at(-1)?.body;
-
-async function pressMap() {
-  fireEvent(screen.getByLabelText('Rota haritası'), 'press', PIN_POSITION);
-  await advanceTime(1);
-}
+import {
+  getLastPlanRequest,
+  KTU_POSITION,
+  PIN_POSITION,
+  pressMap,
+  renderPlanner,
+} from '@test/render-planner';
 
 describe('choosing the endpoints', () => {
   it('plans from the current location to a suggested landmark', async () => {
@@ -139,55 +134,5 @@ describe('place picker', () => {
     await pressButton('Vazgeç');
 
     expect(screen.getByText('Sahil Yolu')).toBeOnTheScreen();
-  });
-});
-
-describe('location', () => {
-  it('shows no permission prompt on opening', async () => {
-    const location = createFakeLocation();
-
-    await renderPlanner({ location });
-
-    expect(location.requestPermission).not.toHaveBeenCalled();
-  });
-
-  it('plans once the user allows location', async () => {
-    await renderPlanner({ location: createFakeLocation() });
-    await pressButton('KTÜ');
-
-    await pressButton(/^Konumumu kullan/);
-
-    expect(await screen.findByText('Sahil Yolu')).toBeOnTheScreen();
-  });
-
-  it('links to the settings when location is denied', async () => {
-    const location = createFakeLocation({ permission: 'denied' });
-    await renderPlanner({ location });
-
-    await pressButton(/^Konum izni kapalı/);
-
-    expect(location.openSettings).toHaveBeenCalled();
-  });
-
-  it('takes the origin from the map when location is denied', async () => {
-    const { server } = await renderPlanner({
-      location: createFakeLocation({ permission: 'denied' }),
-    });
-    await pressButton('KTÜ');
-
-    await pressMap();
-
-    expect(getLastPlanRequest(server)).toEqual({ origin: PIN_POSITION, destination: KTU_POSITION });
-  });
-
-  it('locates again on request after a failed fix', async () => {
-    const location = createFakeLocation({ permission: 'granted' });
-    location.getCurrentPosition.mockRejectedValueOnce(new Error('No position fix'));
-    await renderPlanner({ location });
-    await pressButton('KTÜ');
-
-    await pressButton(/^Konumunuz bulunamadı/);
-
-    expect(await screen.findByText('Sahil Yolu')).toBeOnTheScreen();
   });
 });

@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { openDirections } from '@/lib/directions';
+import { MINUTE_MS } from '@/lib/time';
 import { flowColors } from '@/theme';
 import { buildLeg, buildPlan } from '@test/builders/route-plan';
+import { advanceTime } from '@test/clock';
 import { MEYDAN_POSITION } from '@test/fakes/location';
 import { buildProblemResponse, stallRequest } from '@test/fakes/server';
 import { setNetworkConnected } from '@test/phone-state';
 import { pressButton } from '@test/press-button';
-import { renderPlanner } from '@test/render-planner';
+import { KTU_POSITION, renderPlanner } from '@test/render-planner';
 
 jest.mock('@/lib/directions', () => ({ openDirections: jest.fn(async () => undefined) }));
-
-const KTU_POSITION = { lat: 40.996, lng: 39.769 };
 
 async function renderResult(response) {
   const app = await renderPlanner({ response });
@@ -104,6 +104,15 @@ describe('plan', () => {
 
     expect(screen.getByText('Bağlantı yok')).toBeOnTheScreen();
     expect(screen.getByText('Sahil Yolu')).toBeOnTheScreen();
+  });
+
+  it('shows its age instead of its delay when it is stale', async () => {
+    await renderResult();
+    await setNetworkConnected(false);
+
+    await advanceTime(5.5 * MINUTE_MS);
+
+    expect(screen.getByLabelText(/^20 dakika.*, Güncel değil · 5 dk önce$/)).toBeOnTheScreen();
   });
 });
 

@@ -1,15 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
-
 import type { Position } from '@/lib/geometry';
-import { useServices } from '@/services';
-import { useLocation } from '@/services/use-location';
 
 import { type Endpoint, type EndpointField, useJourneyStore } from './journey-store';
-
-export interface LocationProblem {
-  cause: 'undetermined' | 'denied' | 'unavailable';
-  onResolve: () => void;
-}
+import { type LocationProblem, useCurrentPosition } from './use-current-position';
 
 /** An endpoint's position is undefined until it has been chosen and located. */
 export interface Journey extends Record<EndpointField, Position | undefined> {
@@ -20,33 +12,6 @@ export interface Journey extends Record<EndpointField, Position | undefined> {
 
 /** The order in which the screen asks for missing endpoints. */
 const PROMPT_ORDER = ['destination', 'origin'] as const;
-
-/** Never shows the permission prompt by itself. Both values are undefined while locating. */
-function useCurrentPosition(isEnabled: boolean): {
-  position?: Position;
-  problem?: LocationProblem;
-} {
-  const { location } = useServices();
-  const { permission, requestPermission } = useLocation();
-  const query = useQuery({
-    queryKey: ['planner-position'],
-    queryFn: () => location.getCurrentPosition(),
-    enabled: isEnabled && permission === 'granted',
-    gcTime: 0,
-  });
-
-  if (!isEnabled) return {};
-  if (permission === 'undetermined') {
-    return { problem: { cause: permission, onResolve: () => void requestPermission() } };
-  }
-  if (permission === 'denied') {
-    return { problem: { cause: permission, onResolve: location.openSettings } };
-  }
-  if (query.isLoadingError) {
-    return { problem: { cause: 'unavailable', onResolve: () => void query.refetch() } };
-  }
-  return { position: query.data };
-}
 
 export function useJourney(): Journey {
   const state = useJourneyStore();

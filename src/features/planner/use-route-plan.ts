@@ -12,7 +12,7 @@ import type { Journey } from './use-journey';
 export type RoutePlan = Schemas['RoutePlan'];
 export type RoutePlanLeg = Schemas['RoutePlanLeg'];
 
-export type PlanRefusal = 'originTooFar' | 'destinationTooFar' | 'samePosition' | 'noMainRoad';
+type PlanRefusal = 'originTooFar' | 'destinationTooFar' | 'samePosition' | 'noMainRoad';
 
 export type PlanResult =
   { plan: RoutePlan; refusal?: never } | { plan?: never; refusal: PlanRefusal };

@@ -14,7 +14,7 @@ import {
   setPinField,
   useJourneyStore,
 } from '../journey-store';
-import type { LocationProblem } from '../use-journey';
+import type { LocationProblem } from '../use-current-position';
 import { selectPlaces, usePlaces } from '../use-places';
 
 interface EndpointSuggestionsProps {

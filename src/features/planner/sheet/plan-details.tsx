@@ -13,7 +13,7 @@ import { TravelTimeRow } from '@/features/routes/travel-time-row';
 import { useRoutes } from '@/features/routes/use-routes';
 import { spacing } from '@/theme';
 
-import { getAccessMinutes, getLegLevel, getLegMinutes } from '../plan-rules';
+import { getAccessMinutes, getLegLevel, getLegMinutes, hasClosedLeg } from '../plan-rules';
 import type { RoutePlan, RoutePlanLeg } from '../use-route-plan';
 import { AccessRow } from './access-row';
 
@@ -24,7 +24,7 @@ export function PlanDetails({ plan, freshness }: { plan: RoutePlan; freshness: F
   return (
     <>
       <StaleBanner freshness={freshness} style={styles.banner} />
-      {plan.legs.some((leg) => leg.isClosed) && (
+      {hasClosedLeg(plan) && (
         <View style={styles.banner}>
           <Banner
             icon="remove-circle"

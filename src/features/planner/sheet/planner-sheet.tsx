@@ -80,7 +80,7 @@ function useSheetContent(journey: Journey, query: UseQueryResult<PlanResult>): S
         <>
           <View style={styles.detour}>
             <DirectionsButton journey={journey} />
-            <PlanSummary plan={plan} />
+            <PlanSummary plan={plan} freshness={freshness} />
           </View>
           <PlanDetails plan={plan} freshness={freshness} />
         </>
@@ -88,7 +88,7 @@ function useSheetContent(journey: Journey, query: UseQueryResult<PlanResult>): S
     };
   }
   return {
-    header: <PlanSummary plan={plan} />,
+    header: <PlanSummary plan={plan} freshness={freshness} />,
     children: <PlanDetails plan={plan} freshness={freshness} />,
     footer: <DirectionsButton journey={journey} />,
   };
