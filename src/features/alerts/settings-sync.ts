@@ -3,42 +3,18 @@ import isDeepEqual from 'fast-deep-equal';
 import { create } from 'zustand';
 
 import type { Backend } from '@/api/backend';
-import type { Schemas } from '@/api/types';
-import { getLanguage } from '@/i18n';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { hasAnyAlert, useAlertPreferencesStore } from '@/stores/alert-preferences';
 import { useAppearanceStore } from '@/stores/appearance';
-import { isPremiumActive, useEntitlementStore } from '@/stores/entitlement';
+import { useEntitlementStore } from '@/stores/entitlement';
+
+import { buildDeviceSettings, type DeviceSettings } from './device-settings';
 
 const INITIAL_RETRY_DELAY_MS = 2 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
 
-type DeviceSettings = Schemas['DeviceSettings'];
-
 /** The number of consecutive failed attempts to send the settings. */
 export const useSyncFailureCount = create(() => 0);
-
-function buildDeviceSettings(): DeviceSettings {
-  const preferences = useAlertPreferencesStore.getState();
-  const entitlement = useEntitlementStore.getState();
-  return {
-    followedRoutes: preferences.followedRoutes,
-    sensitivity: preferences.sensitivity,
-    quietStart: preferences.quietStart,
-    // Equal times turn quiet hours off.
-    quietEnd: preferences.hasQuietHours ? preferences.quietEnd : preferences.quietStart,
-    morningSummary: preferences.morningSummary,
-    eveningSummary: preferences.eveningSummary,
-    snowAlertPlateaus: preferences.snowAlertPlateaus,
-    reminders: preferences.reminders,
-    pushToken: preferences.pushToken,
-    locale: getLanguage(),
-    entitlement: {
-      premium: isPremiumActive(entitlement, Date.now()),
-      expiresAt: entitlement.expiresAt,
-    },
-  };
-}
 
 /** False for the initial state, so neither a first launch nor a data deletion registers a device. */
 function isSyncRequired(): boolean {
@@ -50,7 +26,8 @@ function isSyncRequired(): boolean {
  * Sends the settings at launch, on resume and after every change, and returns a function that
  * stops it. At most one request is in flight, so older settings never overwrite newer ones.
  */
-export function startSettingsSync({ client, device }: Backend): () => void {
+export function startSettingsSync(backend: Backend): () => void {
+  const { client, device } = backend;
   /** Undefined when the settings must be sent even if they have not changed. */
   let attemptedSettings: DeviceSettings | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -58,13 +35,13 @@ export function startSettingsSync({ client, device }: Backend): () => void {
   let isStopped = false;
 
   function hasUnsentChanges(): boolean {
-    return isSyncRequired() && !isDeepEqual(buildDeviceSettings(), attemptedSettings);
+    return isSyncRequired() && !isDeepEqual(buildDeviceSettings(backend), attemptedSettings);
   }
 
   function sendSettings(): Promise<unknown> {
     // The body is built per attempt, so a retry after 401 never restores deleted settings.
     return device.sendRequest((headers) => {
-      attemptedSettings = buildDeviceSettings();
+      attemptedSettings = buildDeviceSettings(backend);
       return client.PUT('/devices/me', { headers, body: attemptedSettings });
     });
   }
@@ -88,7 +65,7 @@ export function startSettingsSync({ client, device }: Backend): () => void {
     const failureCount = useSyncFailureCount.getState();
     const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
     // Until the timer fires, only a further change causes an attempt.
-    attemptedSettings = buildDeviceSettings();
+    attemptedSettings = buildDeviceSettings(backend);
     retryTimer = setTimeout(resendSettings, delayMs);
     useSyncFailureCount.setState(failureCount + 1);
   }

@@ -5,7 +5,7 @@ export const alerts = defineMessages({
     title: 'Bildirimler',
     channelName: 'Trafik ve kar bildirimleri',
     confirmTime: 'Tamam',
-    timeZoneNote: 'Tüm saatler Türkiye saatidir.',
+    timeZoneNote: 'Saatler Türkiye saatine göredir.',
     permission: {
       title: 'Bildirimlere izin verin',
       reason:
@@ -48,9 +48,9 @@ export const alerts = defineMessages({
       medium: 'Orta',
       high: 'Yüksek',
       threshold: {
-        low: 'Yalnızca trafik yoğun ya da kilit olunca bildiririz.',
+        low: 'Yalnızca trafik yoğunlaşınca ya da kilitlenince bildiririz.',
         medium: 'Trafik orta yoğunluğa ulaşınca bildiririz.',
-        high: 'Gecikme 5 dakikayı bulunca bildiririz. Kısa yollarda bu, Orta’dan daha geç olabilir.',
+        high: 'Gecikme 5 dakikayı bulunca bildiririz. Kısa yollarda bildirim, Orta seçeneğine göre daha geç gelebilir.',
       },
     },
     quietHours: {
@@ -63,7 +63,7 @@ export const alerts = defineMessages({
       title: 'Sabah ve akşam özeti',
       morningSummary: { title: 'Sabah özeti', time: 'Sabah özeti saati' },
       eveningSummary: { title: 'Akşam özeti', time: 'Akşam özeti saati' },
-      hint: 'Takip ettiğiniz yolları, yoksa en yoğun üç yolu özetleriz. Sessiz saatlerde de gelir.',
+      hint: 'Takip ettiğiniz yolları, hiç yol takip etmiyorsanız en yoğun üç yolu özetleriz. Özet sessiz saatlerde de gelir.',
     },
     reminders: {
       title: 'Yola çıkış hatırlatıcısı',

@@ -43,6 +43,12 @@ it('shows an edit in the list', async () => {
   );
 });
 
+it('says when the route of a reminder is no longer listed', async () => {
+  await renderReminders([{ ...REMINDER, routeId: 'removed-route' }]);
+
+  expect(screen.getByText('Artık listede olmayan yol')).toBeOnTheScreen();
+});
+
 it('discards an edit that is closed without saving', async () => {
   const { getSentSettings } = await openStoredReminder();
 
