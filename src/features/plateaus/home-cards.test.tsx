@@ -2,30 +2,16 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildNamedPlateau, buildPlateau, buildPlateauList } from '@test/builders/plateau';
 import { getTimestampMinutesAgo } from '@test/clock';
+import { stallRequest } from '@test/fakes/server';
 import { setNetworkConnected } from '@test/phone-state';
-import { renderApp } from '@test/render-app';
+import { renderApp, terminateApp } from '@test/render-app';
 
-import { CityTemperatureStatTile } from './city-temperature-stat-tile';
-import { PlateauAlertBanner } from './plateau-alert-banner';
-
-// Isolates the two cards from the rest of Home.
-jest.mock('@/features/home/home-screen', () => ({ HomeScreen: () => <MockHomeScreen /> }));
-
-function MockHomeScreen() {
-  return (
-    <>
-      <CityTemperatureStatTile />
-      <PlateauAlertBanner />
-    </>
-  );
-}
-
-function renderCards(list = buildPlateauList()) {
+function renderHome(list = buildPlateauList()) {
   return renderApp('/', { responses: { 'GET /plateaus': list } });
 }
 
 it.each([/^Merkez: 9°$/, /yaylada kar yağıyor/])('opens the tab from %s', async (name) => {
-  await renderCards();
+  await renderHome();
 
   fireEvent.press(screen.getByRole('button', { name }));
 
@@ -34,7 +20,7 @@ it.each([/^Merkez: 9°$/, /yaylada kar yağıyor/])('opens the tab from %s', asy
 
 describe('PlateauAlertBanner', () => {
   it('names only the plateaus with the most severe warning', async () => {
-    await renderCards(
+    await renderHome(
       buildPlateauList([
         buildNamedPlateau('Yente', { warnings: ['fog'] }),
         buildNamedPlateau('Kadırga'),
@@ -49,7 +35,7 @@ describe('PlateauAlertBanner', () => {
   it('names at most three plateaus', async () => {
     const names = ['Erikbeli', 'Kadırga', 'Karester', 'Yente', 'Zigana'];
 
-    await renderCards(buildPlateauList(names.map((name) => buildNamedPlateau(name))));
+    await renderHome(buildPlateauList(names.map((name) => buildNamedPlateau(name))));
 
     expect(screen.getByText(/^Erikbeli, Kadırga, Karester ve 2 yayla daha:/)).toBeOnTheScreen();
   });
@@ -58,13 +44,22 @@ describe('PlateauAlertBanner', () => {
     ['no warning', { warnings: [] }],
     ['a stale warning', { updatedAt: getTimestampMinutesAgo(91) }],
   ])('renders nothing for %s', async (_state, overrides) => {
-    await renderCards(buildPlateauList([buildPlateau(overrides)]));
+    await renderHome(buildPlateauList([buildPlateau(overrides)]));
 
     expect(screen.queryByText(/yaylada/)).not.toBeOnTheScreen();
   });
 
+  it('adds no stale label while a recent warning is refreshed at launch', async () => {
+    await renderHome();
+    await terminateApp();
+
+    await renderHome(stallRequest);
+
+    expect(screen.getByText('Zigana: zincir gerekebilir.')).toBeOnTheScreen();
+  });
+
   it('labels a recent warning as stale when offline', async () => {
-    await renderCards();
+    await renderHome();
 
     await setNetworkConnected(false);
 
@@ -74,7 +69,7 @@ describe('PlateauAlertBanner', () => {
 
 describe('CityTemperatureStatTile', () => {
   it('shows a dash when only the reading of the centre is stale', async () => {
-    await renderCards(
+    await renderHome(
       buildPlateauList([buildPlateau()], { cityUpdatedAt: getTimestampMinutesAgo(91) }),
     );
 

@@ -27,7 +27,8 @@ export function PlateauAlertBanner() {
   if (!alert) return null;
 
   const { warning, names } = alert;
-  const isStale = freshness.status === 'stale';
+  // The stale line would otherwise appear at each launch, and move Home when the response arrives.
+  const isStale = freshness.status === 'stale' && freshness.cause !== 'refreshing';
   const lines = [
     t(`plateaus.alertMessage.${warning}`, { names: formatNames(names, t) }),
     isStale && t('common.freshness.stale', { age: formatAge(freshness.updatedAt, now, t) }),

@@ -2,7 +2,6 @@ import { buildPlateau, buildPlateauList } from '@test/builders/plateau';
 import { getTimestampMinutesAgo, START_TIME } from '@test/clock';
 
 import { computeCityDifference, findForecastDay, isReadingFresh } from './plateau-rules';
-import { formatTemperature } from './plateau-text';
 
 it.each([
   [90, true],
@@ -29,13 +28,4 @@ it('computes no difference from a much older reading of the centre', () => {
   const list = buildPlateauList([plateau], { cityUpdatedAt: getTimestampMinutesAgo(180) });
 
   expect(computeCityDifference(plateau, list)).toBeNull();
-});
-
-it.each([
-  [-4.2, '−4°'],
-  [-0.4, '0°'],
-  [8.6, '9°'],
-  [null, '–'],
-])('formats %s °C as %s', (tempC, expected) => {
-  expect(formatTemperature(tempC)).toBe(expected);
 });

@@ -11,7 +11,7 @@ export const plateaus = defineMessages({
     sort: { warning: 'Uyarılar', temperature: 'En soğuk', altitude: 'En yüksek' },
     listDisclaimer: 'Uyarılar hava tahminine dayanır, yol raporu değildir.',
     disclaimer: 'Hava tahminine dayanır, yol raporu değildir.',
-    noWarning: 'Hava kaynaklı uyarı yok',
+    noWarning: 'Hava durumu uyarısı yok',
     noData: {
       title: 'Hava durumu bilgisi yok',
       message: 'Veri gelince burada görünecek. Yola çıkmadan önce yol durumunu öğrenin.',
@@ -23,7 +23,7 @@ export const plateaus = defineMessages({
       fog: 'Sisli',
       rain: 'Yağmurlu',
       snow: 'Kar yağışlı',
-      thunderstorm: 'Gök gürültülü',
+      thunderstorm: 'Gök gürültülü sağanak',
     },
     badge: {
       snow_chains: 'Zincir gerekebilir',

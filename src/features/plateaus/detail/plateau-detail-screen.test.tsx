@@ -36,7 +36,7 @@ it('says that a warning comes from the forecast', async () => {
 it('reports the absence of warnings for a live reading', async () => {
   await renderDetail({ plateau: buildPlateau({ warnings: [] }) });
 
-  expect(screen.getByText('Hava kaynaklı uyarı yok')).toBeOnTheScreen();
+  expect(screen.getByText('Hava durumu uyarısı yok')).toBeOnTheScreen();
 });
 
 it.each([
@@ -46,7 +46,7 @@ it.each([
   await renderDetail({ plateau });
 
   expect(screen.getByRole('heading', { name: 'Zigana' })).toBeOnTheScreen();
-  expect(screen.queryByText('Hava kaynaklı uyarı yok')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Hava durumu uyarısı yok')).not.toBeOnTheScreen();
 });
 
 it('uses the age of the plateau, not of the list', async () => {
