@@ -1,34 +1,25 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { Providers } from '@/providers';
 import { buildFlight } from '@test/builders/flights';
 import { buildList } from '@test/builders/list';
 import { advanceTime, getTimestampMinutesAgo } from '@test/clock';
-import { buildProblemResponse, installFakeServer, stallRequest } from '@test/fakes/server';
-import { createFakeServices } from '@test/render-app';
-
-import { FlightDelayStatTile } from './flight-delay-stat-tile';
-import { FlightsScreen } from './flights-screen';
+import { buildProblemResponse, stallRequest } from '@test/fakes/server';
+import { renderApp } from '@test/render-app';
 
 const DELAYED_FLIGHT = buildFlight({ status: 'delayed', delayMin: 40 });
 const LANDED_FLIGHT = buildFlight({ number: 'VF4152', status: 'landed', delayMin: 40 });
 
-async function renderTile(departures = buildList([DELAYED_FLIGHT])) {
-  installFakeServer({
-    'GET /flights?dir=arr': buildList([LANDED_FLIGHT, DELAYED_FLIGHT]),
-    'GET /flights?dir=dep': departures,
+function renderHome(departures = buildList([DELAYED_FLIGHT])) {
+  return renderApp('/', {
+    responses: {
+      'GET /flights?dir=arr': buildList([LANDED_FLIGHT, DELAYED_FLIGHT]),
+      'GET /flights?dir=dep': departures,
+    },
   });
-  const services = createFakeServices();
-  renderRouter(
-    { index: FlightDelayStatTile, flights: FlightsScreen },
-    { wrapper: ({ children }) => <Providers services={services}>{children}</Providers> },
-  );
-  await advanceTime(1);
 }
 
 it('counts the arrivals and departures that are still delayed', async () => {
-  await renderTile();
+  await renderHome();
 
   expect(screen.getByRole('button', { name: 'Rötar: 2' })).toBeOnTheScreen();
 });
@@ -38,19 +29,20 @@ it.each([
   ['has no data', buildList([], { updatedAt: null })],
   ['fails to load', buildProblemResponse(503, 'service_unavailable')],
 ])('shows no count when one direction %s', async (_state, departures) => {
-  await renderTile(departures);
+  await renderHome(departures);
 
   expect(screen.getByRole('button', { name: 'Rötar: –' })).toBeOnTheScreen();
 });
 
 it('shows a skeleton until both directions have loaded', async () => {
-  await renderTile(stallRequest);
+  await renderHome(stallRequest);
 
-  expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  const tile = screen.getByRole('button', { name: 'Rötar' });
+  expect(within(tile).getByRole('progressbar')).toBeOnTheScreen();
 });
 
 it('opens the flights', async () => {
-  await renderTile();
+  await renderHome();
 
   fireEvent.press(screen.getByRole('button', { name: /^Rötar/ }));
   await advanceTime(1);

@@ -8,7 +8,7 @@ import { type Instant, MINUTE_MS, toLocalDate } from '@/lib/time';
 export type Flight = Schemas['Flight'];
 export type FlightDirection = Schemas['FlightDirection'];
 
-export interface FlightDay {
+interface FlightDay {
   /** Calendar days from today: -1 is yesterday. */
   dayOffset: number;
   flights: Flight[];

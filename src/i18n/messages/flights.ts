@@ -9,7 +9,7 @@ export const flights = defineMessages({
     status: {
       scheduled: 'Planlandı',
       delayed: 'Rötarlı',
-      boarding: 'Uçağa alınıyor',
+      boarding: 'Biniş başladı',
       departed: 'Kalktı',
       enRoute: 'Yolda',
       landed: 'İndi',
@@ -36,7 +36,7 @@ export const flights = defineMessages({
     },
     noData: {
       title: 'Uçuş bilgisi yok',
-      message: 'Şu an uçuş verisi gelmiyor. Uçuşunuzu havayolunuzdan öğrenebilirsiniz.',
+      message: 'Şu an uçuş verisi gelmiyor. Uçuşunuzun durumunu havayolundan öğrenebilirsiniz.',
     },
     refresh: 'Yenile',
     airportRoad: { title: 'Havalimanı Yolu', unavailable: 'Yol süresi şu an alınamıyor' },

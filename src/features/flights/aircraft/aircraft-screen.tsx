@@ -66,6 +66,8 @@ export function AircraftScreen() {
       />
       <MapSheet
         restingHeight={sheetHeight}
+        // The header already clears the status bar.
+        topInset={spacing.sm}
         controls={
           <View style={styles.controls}>
             {selectedAircraft ? (
