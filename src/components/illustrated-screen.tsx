@@ -21,6 +21,7 @@ export function IllustratedScreen(props: Omit<ScreenScrollViewProps, 'ref'>) {
       <ScreenScrollView
         ref={scrollRef}
         contentContainerStyle={styles.content}
+        refreshIndicatorOffset={insets.top}
         scrollEventThrottle={32}
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.lg)}
         {...props}

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, spacing } from '@/theme';
+import { type ColorName, spacing, useFontScale } from '@/theme';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+/** At the default font size. An accessory that leaves the text less than this wraps. */
+const MIN_TEXT_WIDTH = 100;
 
 export interface ListRowProps {
   title: string;
@@ -30,11 +33,12 @@ export function ListRow({
   onPress,
   accessibilityLabel,
 }: ListRowProps) {
+  const fontScale = useFontScale();
   const content = (
     <>
       {icon && <Icon name={icon} color={iconColor} />}
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text variant="label">{title}</Text>
           {subtitle !== undefined && (
             <Text variant="caption" color="textSecondary">
@@ -85,5 +89,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  text: { flexGrow: 1, flexBasis: 100 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,12 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { corners, createThemedStyles, floatingShadow, spacing } from '@/theme';
+import { corners, createThemedStyles, floatingShadow, spacing, useFontScale } from '@/theme';
 
 import { Touchable } from './touchable';
 
@@ -16,7 +16,12 @@ const EXPANDED_INDEX = 2;
 /** The distances from the top of the screen between which the controls fade in. */
 const CONTROLS_FADE_RANGE = { start: 180, length: 60 };
 
+export interface MapSheetHandle {
+  snapToRestingHeight: () => void;
+}
+
 export interface MapSheetProps {
+  ref?: Ref<MapSheetHandle>;
   /** The height at which the sheet opens, without the bottom inset. */
   restingHeight: number;
   /** The height of the collapsed sheet, without the footer and the bottom inset. */
@@ -36,8 +41,9 @@ export interface MapSheetProps {
 
 /** A draggable, scrolling sheet over a full-screen map. */
 export function MapSheet({
+  ref,
   restingHeight,
-  collapsedHeight = DEFAULT_COLLAPSED_HEIGHT,
+  collapsedHeight,
   topInset,
   controls,
   header,
@@ -56,7 +62,17 @@ export function MapSheet({
   const sheetTop = useSharedValue(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = footer ? footerHeight : insets.bottom;
-  const heights = [collapsedHeight + bottomInset, restingHeight + insets.bottom];
+  const fontScale = useFontScale();
+  const headerHeight = collapsedHeight ?? DEFAULT_COLLAPSED_HEIGHT * fontScale;
+  const heights = [headerHeight + bottomInset, restingHeight + insets.bottom];
+
+  function snapToIndex(nextIndex: number): void {
+    setIndex(nextIndex);
+    const height = heights[nextIndex];
+    if (height !== undefined) onCoveredHeightChange?.(height);
+  }
+
+  useImperativeHandle(ref, () => ({ snapToRestingHeight: () => snapToIndex(RESTING_INDEX) }));
 
   const controlsStyle = useAnimatedStyle(() => {
     const opacity = Math.min(
@@ -68,10 +84,7 @@ export function MapSheet({
   });
 
   function handleChange(nextIndex: number): void {
-    if (!isFocused) return;
-    setIndex(nextIndex);
-    const height = heights[nextIndex];
-    if (height !== undefined) onCoveredHeightChange?.(height);
+    if (isFocused) snapToIndex(nextIndex);
   }
 
   return (

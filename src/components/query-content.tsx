@@ -7,17 +7,25 @@ import { useIsOnline } from '@/api/use-freshness';
 
 import { MessageState } from './message-state';
 
-interface QueryContentProps<T> {
+interface QueryFallbackProps<T> {
   query: UseQueryResult<T>;
   skeleton: ReactNode;
+}
+
+interface QueryContentProps<T> extends QueryFallbackProps<T> {
   children: (data: T) => ReactNode;
 }
 
 /** Shows data whenever there is any, so that a failed refresh never hides cached content. */
 export function QueryContent<T>({ query, skeleton, children }: QueryContentProps<T>) {
+  if (query.data === undefined) return <QueryFallback query={query} skeleton={skeleton} />;
+  return children(query.data);
+}
+
+/** The loading or error state of a `query` that has no data. */
+export function QueryFallback<T>({ query, skeleton }: QueryFallbackProps<T>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (query.data !== undefined) return children(query.data);
   if (!hasLastRequestFailed(query)) return skeleton;
   return (
     <MessageState

@@ -2,19 +2,26 @@ import { useQueryClient } from '@tanstack/react-query';
 import { type Ref, useState } from 'react';
 import { RefreshControl, ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 
 import { isListQuery } from '@/api/list-query';
 import { spacing, useTheme } from '@/theme';
+
+/** The number of pulls to refresh that have finished since launch. */
+export const usePullRefreshCount = create<number>(() => 0);
 
 export interface ScreenScrollViewProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
   /** Adds pull to refresh, which refetches every list of the visible screen. */
   isRefreshable?: boolean;
+  /** Moves the refresh indicator down, for content that starts beneath the status bar. */
+  refreshIndicatorOffset?: number;
 }
 
 /** A screen's column of cards. It clears the home indicator and the keyboard. */
 export function ScreenScrollView({
   isRefreshable,
+  refreshIndicatorOffset,
   contentContainerStyle,
   ...props
 }: ScreenScrollViewProps) {
@@ -27,6 +34,7 @@ export function ScreenScrollView({
     setIsRefreshing(true);
     await queryClient.refetchQueries({ type: 'active', predicate: isListQuery });
     setIsRefreshing(false);
+    usePullRefreshCount.setState((count) => count + 1);
   }
 
   return (
@@ -44,6 +52,7 @@ export function ScreenScrollView({
           <RefreshControl
             refreshing={isRefreshing}
             onRefresh={() => void refreshQueries()}
+            progressViewOffset={refreshIndicatorOffset}
             tintColor={colors.accent}
             colors={[colors.accent]}
             progressBackgroundColor={colors.surfaceRaised}

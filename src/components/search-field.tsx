@@ -5,6 +5,7 @@ import {
   corners,
   createThemedStyles,
   fontFamilies,
+  MAX_FONT_SCALE,
   MIN_TOUCH_SIZE,
   spacing,
   typography,
@@ -35,7 +36,7 @@ export function SearchField(props: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}
         style={styles.input}

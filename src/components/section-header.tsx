@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, spacing, useFontScale } from '@/theme';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+/** From this font scale, the title itself is nearly as high as a touch target. */
+const LARGE_FONT_SCALE = 1.5;
 
 interface SectionHeaderProps {
   title: string;
@@ -13,8 +16,9 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, action, accessory }: SectionHeaderProps) {
+  const isCompact = useFontScale() < LARGE_FONT_SCALE;
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isCompact && styles.compact]}>
       <Text role="heading" variant="section">
         {title}
       </Text>
@@ -31,7 +35,6 @@ export function SectionHeader({ title, action, accessory }: SectionHeaderProps) 
 }
 
 const styles = StyleSheet.create({
-  // The negative margin offsets the height that the action's touch target needs.
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -39,8 +42,9 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
-    minHeight: 44,
-    marginVertical: -6,
+    minHeight: MIN_TOUCH_SIZE,
   },
+  // The negative margin offsets the height that the action's touch target needs.
+  compact: { marginVertical: -6 },
   action: { alignItems: 'flex-end', justifyContent: 'center' },
 });

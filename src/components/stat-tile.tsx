@@ -4,6 +4,7 @@ import type { Freshness } from '@/api/freshness';
 import { type ColorName, corners, spacing, useTheme } from '@/theme';
 
 import { Icon, type IconName } from './icon';
+import { isAwaitingResponse } from './is-awaiting-response';
 import { Skeleton, SkeletonBlock } from './skeleton';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -15,13 +16,6 @@ interface StatTileProps {
   value: string | undefined;
   color?: ColorName;
   onPress?: () => void;
-}
-
-function isAwaitingResponse(freshness: Freshness): boolean {
-  return (
-    freshness.status === 'loading' ||
-    (freshness.status === 'stale' && freshness.cause === 'refreshing')
-  );
 }
 
 /** A tile has no room for a stale label, so it shows `value` only when all its sources are live. */

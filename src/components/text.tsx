@@ -1,11 +1,15 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorName, typography, useTheme } from '@/theme';
+import { type ColorName, MAX_FONT_SCALE, typography, useTheme } from '@/theme';
 
 type Variant = keyof typeof typography;
 
 /** Display sizes are already large, so they scale less than body text, as the system's do. */
-const MAX_FONT_SCALES: Partial<Record<Variant, number>> = { headline: 1.3, title: 1.4, value: 1.5 };
+const DISPLAY_MAX_FONT_SCALES: Partial<Record<Variant, number>> = {
+  headline: 1.3,
+  title: 1.4,
+  value: 1.5,
+};
 
 interface TextProps extends NativeTextProps {
   variant?: Variant;
@@ -26,7 +30,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={DISPLAY_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color] },

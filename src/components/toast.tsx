@@ -41,13 +41,18 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  function runAction(): void {
+    hideToast();
+    toast?.action?.onPress();
+  }
+
   if (!toast) return null;
   return (
     <View style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       <Text variant="caption" style={styles.message}>
         {toast.message}
       </Text>
-      {toast.action && <Button variant="plain" {...toast.action} />}
+      {toast.action && <Button variant="plain" label={toast.action.label} onPress={runAction} />}
     </View>
   );
 }
