@@ -1,14 +1,8 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FreshnessPill } from '@/components/freshness-pill';
-import { Skeleton, SkeletonBlock } from '@/components/skeleton';
-import { Text } from '@/components/text';
-import { useRoutes } from '@/features/routes/use-routes';
-import { formatLocalDate } from '@/i18n/format';
 import { toLocalDate } from '@/lib/time';
 import { useNow } from '@/lib/use-now';
 import { applyOpacity, spacing, themes, useTheme } from '@/theme';
@@ -17,12 +11,17 @@ import eveningImage from '@assets/images/hero-evening.webp';
 import morningImage from '@assets/images/hero-morning.webp';
 import nightImage from '@assets/images/hero-night.webp';
 
-import { describeCityStatus } from './city-status';
+import { CityStatusText } from './city-status-text';
 
 const HEADER_HEIGHT = 272;
 /** How far the next card overlaps the illustration. */
 const OVERLAP = 52;
-const SHADE_COLOR = themes.dark.colors.background;
+/** `text` gives white text a contrast of 4.5:1 on the brightest sky. */
+const SHADE_COLORS = {
+  top: applyOpacity(themes.dark.colors.background, 0.35),
+  text: applyOpacity(themes.dark.colors.background, 0.55),
+  clear: applyOpacity(themes.dark.colors.background, 0),
+};
 
 function selectIllustration(now: number): number {
   const hour = toLocalDate(now).getHours();
@@ -32,80 +31,35 @@ function selectIllustration(now: number): number {
 }
 
 export function HomeHeader() {
-  const { t, i18n } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const now = useNow();
-  const { routes, freshness } = useRoutes();
-  const { headline, summary } = describeCityStatus(routes, now, t);
   return (
-    <View
-      style={[
-        styles.header,
-        { minHeight: HEADER_HEIGHT + insets.top, paddingTop: insets.top + spacing.lg },
-      ]}
-    >
+    <View style={[styles.header, { minHeight: HEADER_HEIGHT + insets.top }]}>
       <Image
         source={selectIllustration(now)}
         contentPosition="bottom"
         style={StyleSheet.absoluteFill}
       />
-      {/* The shade keeps white text legible on the daytime sky. */}
+      {/* The shade contains the text, so it follows the status bar's height and the font size. */}
       <LinearGradient
-        colors={[
-          applyOpacity(SHADE_COLOR, 0.5),
-          applyOpacity(SHADE_COLOR, 0.42),
-          applyOpacity(SHADE_COLOR, 0),
-        ]}
-        locations={[0, 0.4, 0.68]}
-        style={StyleSheet.absoluteFill}
-      />
+        colors={[SHADE_COLORS.top, SHADE_COLORS.text]}
+        style={[styles.shade, { paddingTop: insets.top + spacing.lg }]}
+      >
+        <CityStatusText />
+      </LinearGradient>
+      <LinearGradient colors={[SHADE_COLORS.text, SHADE_COLORS.clear]} style={styles.shadeEnd} />
       <LinearGradient
         colors={[applyOpacity(colors.background, 0), colors.background]}
         style={styles.fade}
       />
-      <View style={styles.dateline}>
-        <Text variant="label" color="onScrim">
-          {t('home.dateline', {
-            weekday: formatLocalDate(now, i18n.language, { weekday: 'long' }),
-          })}
-        </Text>
-        <FreshnessPill freshness={freshness} isOverImage />
-      </View>
-      {freshness.status === 'loading' ? (
-        <Skeleton style={styles.skeleton}>
-          <SkeletonBlock width={180} height={28} style={styles.skeletonBlock} />
-          <SkeletonBlock width={150} height={16} style={styles.skeletonBlock} />
-        </Skeleton>
-      ) : (
-        <>
-          <Text role="heading" variant="title" color="onScrim">
-            {headline}
-          </Text>
-          <Text color="onScrim">{summary}</Text>
-        </>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    marginHorizontal: -spacing.lg,
-    marginBottom: -OVERLAP,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: OVERLAP + spacing.lg,
-  },
+  header: { marginHorizontal: -spacing.lg, marginBottom: -OVERLAP },
+  shade: { paddingHorizontal: spacing.lg },
+  shadeEnd: { height: OVERLAP + spacing.xxl },
   fade: { position: 'absolute', right: 0, bottom: -1, left: 0, height: OVERLAP },
-  dateline: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-    minHeight: 24,
-    marginBottom: spacing.sm,
-  },
-  skeleton: { gap: spacing.sm, paddingTop: spacing.xs },
-  skeletonBlock: { backgroundColor: applyOpacity(themes.dark.colors.onScrim, 0.25) },
 });

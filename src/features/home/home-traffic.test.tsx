@@ -3,7 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { buildList } from '@test/builders/list';
 import { buildOppositeRoute, buildRoute, buildRouteWithoutReading } from '@test/builders/route';
 import { getTimestampMinutesAgo } from '@test/clock';
-import { renderApp } from '@test/render-app';
+import { stallRequest } from '@test/fakes/server';
+import { setNetworkConnected } from '@test/phone-state';
+import { renderApp, terminateApp } from '@test/render-app';
 
 function renderHome(routes) {
   return renderApp('/', { responses: { 'GET /routes': buildList(routes) } });
@@ -19,11 +21,18 @@ it('lists the three worst routes', async () => {
   ]);
 });
 
+it('does not list a route without a reading among the worst', async () => {
+  await renderHome([buildRouteWithoutReading()]);
+
+  expect(screen.queryByText('Sahil Yolu')).not.toBeOnTheScreen();
+  expect(screen.getByText('Henüz ölçüm yok')).toBeOnTheScreen();
+});
+
 it.each([
   ['Trafik yoğun', buildRoute()],
   ['Yer yer yoğunluk', buildRoute({ level: 'moderate' })],
   ['Trafik akıcı', buildOppositeRoute()],
-  ['Trafik güncel değil', buildOppositeRoute({ updatedAt: getTimestampMinutesAgo(11) })],
+  ['Canlı bilgi yok', buildOppositeRoute({ updatedAt: getTimestampMinutesAgo(11) })],
   ['Trafik bilgisi yok', buildRouteWithoutReading()],
 ])('summarises the city as "%s"', async (expected, route) => {
   await renderHome([route]);
@@ -35,6 +44,39 @@ it('names the road with the largest delay', async () => {
   await renderHome([buildRoute(), buildOppositeRoute()]);
 
   expect(screen.getByText('Sahil Yolu: 8 dk gecikme')).toBeOnTheScreen();
+});
+
+it.each([
+  ['is stale', buildRoute({ updatedAt: getTimestampMinutesAgo(11) })],
+  ['has no reading', buildRouteWithoutReading()],
+])('does not call the whole city clear when a route %s', async (_condition, route) => {
+  await renderHome([buildOppositeRoute(), route]);
+
+  expect(screen.getByRole('heading', { name: 'Ölçülen yollar akıcı' })).toBeOnTheScreen();
+  expect(screen.getByText('1 güzergâh için güncel veri yok')).toBeOnTheScreen();
+});
+
+it('claims no traffic level while the phone is offline', async () => {
+  await renderHome([buildOppositeRoute()]);
+
+  await setNetworkConnected(false);
+
+  expect(screen.getByRole('heading', { name: 'Canlı bilgi yok' })).toBeOnTheScreen();
+});
+
+it('shows no headline for cached data until the first request ends', async () => {
+  await renderHome([buildRoute()]);
+  await terminateApp();
+
+  await renderApp('/', { responses: { 'GET /routes': stallRequest } });
+
+  expect(screen.queryByText(/^(Trafik yoğun|Canlı bilgi yok)$/)).not.toBeOnTheScreen();
+});
+
+it('does not quote a delay that rounds to zero minutes', async () => {
+  await renderHome([buildRoute({ level: 'moderate', normalMin: 3.6, currentMin: 4.3 })]);
+
+  expect(screen.getByText('Sahil Yolu: hafif yavaşlama')).toBeOnTheScreen();
 });
 
 it('shows the weekday in Trabzon, not on the phone', async () => {

@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFreshness } from '@/api/use-freshness';
 import { formatLiveValue, StatTile } from '@/components/stat-tile';
 import { FlightDelayStatTile } from '@/features/flights/flight-delay-stat-tile';
-import { useIncidents } from '@/features/incidents/use-incidents';
+import { INCIDENTS_STALE_AFTER_MS, useIncidents } from '@/features/incidents/use-incidents';
 import { PharmacyStatTile } from '@/features/pharmacies/pharmacy-stat-tile';
 import { CityTemperatureStatTile } from '@/features/plateaus/city-temperature-stat-tile';
 import { spacing } from '@/theme';
@@ -22,19 +23,18 @@ export function StatTiles() {
 
 function AccidentStatTile() {
   const { t } = useTranslation();
-  const { incidents, freshness } = useIncidents();
+  const { query, incidents, freshness: feedFreshness } = useIncidents();
+  const fetchedAt = new Date(query.dataUpdatedAt).toISOString();
+  const responseFreshness = useFreshness(query, fetchedAt, INCIDENTS_STALE_AFTER_MS);
   const accidentCount = incidents.filter(({ type }) => type === 'accident').length;
+  // Users' reports arrive even when the feed is off or failing, but zero needs a live feed.
+  const source = accidentCount > 0 ? responseFreshness : feedFreshness;
   return (
     <StatTile
       icon="warning"
       color="danger"
       label={t('incidents.type.accident')}
-      // Users' reports arrive even when the feed is off, but zero needs a live feed.
-      value={
-        accidentCount > 0 && freshness.status === 'no-data'
-          ? String(accidentCount)
-          : formatLiveValue(String(accidentCount), [freshness])
-      }
+      value={formatLiveValue(String(accidentCount), [source])}
       onPress={() => router.navigate('/traffic')}
     />
   );

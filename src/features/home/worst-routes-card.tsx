@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, SeparatedRows } from '@/components/card';
 import { ListRow } from '@/components/list-row';
+import { MessageState } from '@/components/message-state';
 import { QueryContent } from '@/components/query-content';
 import { SkeletonRows } from '@/components/skeleton';
 import { StaleBanner } from '@/components/stale-banner';
@@ -13,7 +14,8 @@ const ROUTE_COUNT = 3;
 
 export function WorstRoutesCard() {
   const { t } = useTranslation();
-  const { query, freshness } = useRoutes();
+  const { query, freshness, routes } = useRoutes();
+  const worstRoutes = routes.filter((route) => route.currentMin !== null).slice(0, ROUTE_COUNT);
   return (
     <>
       <Card>
@@ -23,13 +25,21 @@ export function WorstRoutesCard() {
           onPress={() => router.navigate('/traffic')}
         />
         <QueryContent query={query} skeleton={<SkeletonRows rowCount={ROUTE_COUNT} />}>
-          {({ items }) => (
-            <SeparatedRows>
-              {items.slice(0, ROUTE_COUNT).map((route) => (
-                <RouteRow key={route.id} route={route} />
-              ))}
-            </SeparatedRows>
-          )}
+          {() =>
+            worstRoutes.length > 0 ? (
+              <SeparatedRows>
+                {worstRoutes.map((route) => (
+                  <RouteRow key={route.id} route={route} />
+                ))}
+              </SeparatedRows>
+            ) : (
+              <MessageState
+                icon="time"
+                title={t('home.noReadings.title')}
+                message={t('home.noReadings.message')}
+              />
+            )
+          }
         </QueryContent>
       </Card>
       <StaleBanner freshness={freshness} />
