@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { useCameraPreferencesStore } from '@/stores/camera-preferences';
 
@@ -18,11 +18,6 @@ export function renderWithCameras(path, { cameras, preferences, responses, ...op
 export async function publishCameras(server, cameras) {
   server.setResponse('GET /cameras', buildCameraList(cameras));
   await server.announceUpdate('cameras');
-  await advanceTime(1);
-}
-
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
   await advanceTime(1);
 }
 

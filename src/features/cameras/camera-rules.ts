@@ -2,7 +2,7 @@ import type { Schemas } from '@/api/types';
 import { measureDistanceM } from '@/lib/geometry';
 
 /** `unconfirmed` is a camera that was online in a list that is now stale. */
-export type CameraStatus = 'online' | 'offline' | 'pageOnly' | 'unconfirmed';
+type CameraStatus = 'online' | 'offline' | 'pageOnly' | 'unconfirmed';
 
 export type Camera = Schemas['Camera'] & { status: CameraStatus };
 

@@ -3,9 +3,10 @@ import { router } from 'expo-router';
 import { RefreshControl } from 'react-native';
 
 import { buildCameraList, buildStreamUrl } from '@test/builders/camera';
-import { getTileNames, pressButton, publishCameras, renderWithCameras } from '@test/cameras';
+import { getTileNames, publishCameras, renderWithCameras } from '@test/cameras';
 import { advanceTime } from '@test/clock';
 import { getPlayers } from '@test/fakes/expo-video';
+import { pressButton } from '@test/press-button';
 import { renderApp, terminateApp } from '@test/render-app';
 
 const ROW = 'En çok izlenenler';
@@ -18,6 +19,11 @@ async function relaunchWithOutdatedOrder() {
   const list = buildCameraList({ ganita: { viewCount: 5 } });
   const respond = () => new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS, list));
   await renderApp('/', { responses: { 'GET /cameras': respond } });
+}
+
+async function pullToRefresh() {
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl)[0], 'refresh');
+  await advanceTime(1);
 }
 
 it('shows the view count of a watched camera', async () => {
@@ -80,7 +86,16 @@ it('reloads the cameras on pull to refresh', async () => {
   const { server } = await renderWithCameras('/');
   server.setResponse('GET /cameras', buildCameraList({ meydan: { viewCount: 7 } }));
 
-  fireEvent(screen.UNSAFE_getAllByType(RefreshControl)[0], 'refresh');
+  await pullToRefresh();
 
-  expect(await screen.findByText('7 izlenme')).toBeOnTheScreen();
+  expect(screen.getByText('7 izlenme')).toBeOnTheScreen();
+});
+
+it('applies a new order on pull to refresh', async () => {
+  const { server } = await renderWithCameras('/');
+  server.setResponse('GET /cameras', buildCameraList({ ganita: { viewCount: 7 } }));
+
+  await pullToRefresh();
+
+  expect(getTileNames(ROW)[0]).toBe('Ganita');
 });

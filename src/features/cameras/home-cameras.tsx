@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FreshnessPill } from '@/components/freshness-pill';
+import { isAwaitingResponse } from '@/components/is-awaiting-response';
 import { QueryContent } from '@/components/query-content';
 import { SectionHeader } from '@/components/section-header';
 
@@ -26,7 +27,7 @@ export function HomeCameras() {
   const { query, freshness, cameras } = useCameras();
   const [isTouched, setIsTouched] = useState(false);
   // The first response may replace a cached order, unless the user is already using the row.
-  const isRefreshing = freshness.status === 'stale' && freshness.cause === 'refreshing';
+  const isRefreshing = isAwaitingResponse(freshness);
   const orderedCameras = useLockedOrder(cameras, isTouched || !isRefreshing);
 
   function formatSubtitle(camera: Camera): string {

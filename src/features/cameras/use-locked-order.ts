@@ -1,24 +1,30 @@
-import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
-import { useIsForeground } from '@/lib/use-is-foreground';
+import { usePullRefreshCount } from '@/components/screen-scroll-view';
 
 import { type Camera, findCamerasByIds } from './camera-rules';
+import { useIsInView } from './use-is-in-view';
+
+interface OrderLock {
+  ids: string[];
+  pullRefreshCount: number;
+}
 
 /**
  * Keeps the order of `cameras` while the screen is in view and `isEnabled` holds, so that a new
- * view count never moves a tile that the user is about to press.
+ * view count never moves a tile that the user is about to press. Pull to refresh renews the order.
  */
 export function useLockedOrder(cameras: Camera[], isEnabled = true): Camera[] {
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
-  const [lockedIds, setLockedIds] = useState<string[] | null>(null);
+  const isInView = useIsInView();
+  const pullRefreshCount = usePullRefreshCount();
+  const [lock, setLock] = useState<OrderLock | null>(null);
 
-  const isLocked = isEnabled && isFocused && isForeground && cameras.length > 0;
-  if (isLocked && !lockedIds) setLockedIds(cameras.map(({ id }) => id));
-  if (!isLocked && lockedIds) setLockedIds(null);
+  const needsLock = isEnabled && isInView && cameras.length > 0;
+  const hasCurrentLock = lock?.pullRefreshCount === pullRefreshCount;
+  if (needsLock && !hasCurrentLock) setLock({ ids: cameras.map(({ id }) => id), pullRefreshCount });
+  if (!needsLock && lock) setLock(null);
 
-  if (!lockedIds) return cameras;
-  const newCameras = cameras.filter(({ id }) => !lockedIds.includes(id));
-  return [...findCamerasByIds(cameras, lockedIds), ...newCameras];
+  if (!lock) return cameras;
+  const newCameras = cameras.filter(({ id }) => !lock.ids.includes(id));
+  return [...findCamerasByIds(cameras, lock.ids), ...newCameras];
 }

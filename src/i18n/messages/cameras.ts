@@ -50,7 +50,7 @@ export const cameras = defineMessages({
       remove: '{{name}} kamerasını favorilerden çıkar',
       moveUp: '{{name}} kamerasını yukarı taşı',
       emptyTitle: 'Henüz favoriniz yok',
-      emptyMessage: 'Sık baktığınız kameralardaki kalbe dokunun, hep elinizin altında olsun.',
+      emptyMessage: 'Sık izlediğiniz kameralardaki kalbe dokunun, hep elinizin altında olsunlar.',
       browse: 'Kameralara göz at',
     },
     player: {

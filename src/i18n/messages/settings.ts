@@ -4,10 +4,10 @@ export const settings = defineMessages({
   tr: {
     more: {
       cameras: 'Şehirden canlı görüntüler',
-      pharmacies: 'Tüm ilçelerde bugün açık olanlar',
+      pharmacies: 'Tüm ilçelerin nöbet listesi',
       planner: 'Ana yollardan en hızlı güzergâh',
       alerts: 'Yol uyarıları, özetler ve hatırlatıcılar',
-      voice: 'Direksiyondayken trafiği dinleyin',
+      voice: 'Trafik durumunu sorun, dinleyin',
       premium: 'Reklamsız, tüm özellikler açık',
       premiumActive: 'Etkin',
     },
@@ -26,7 +26,7 @@ export const settings = defineMessages({
     about: {
       title: 'Hakkında',
       appName: 'Yoroz',
-      tagline: 'Adını Trabzon’un batısındaki burundan ve fenerinden alır.',
+      tagline: 'Adını Yoroz Burnu’ndan ve fenerinden alır.',
       version: 'Sürüm {{version}}',
       unofficialTitle: 'Resmî bir uygulama değildir',
       unofficialMessage:
@@ -37,7 +37,7 @@ export const settings = defineMessages({
           title: 'Kameralar',
           credit: 'Trabzon Büyükşehir Belediyesi’nin herkese açık canlı yayınları',
         },
-        map: { title: 'Yollar ve kıyı çizgisi', credit: '© OpenStreetMap contributors (ODbL)' },
+        map: { title: 'Yollar ve kıyı çizgisi', credit: '© OpenStreetMap katkıcıları (ODbL)' },
         pharmacies: { title: 'Nöbetçi eczaneler', credit: 'Trabzon Eczacı Odası' },
         weather: { title: 'Hava durumu', credit: 'Open-Meteo.com (CC BY 4.0)' },
       },

@@ -3,7 +3,8 @@ import { selectionAsync } from 'expo-haptics';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { getTileNames, pressButton, renderWithCameras } from '@test/cameras';
+import { getTileNames, renderWithCameras } from '@test/cameras';
+import { pressButton } from '@test/press-button';
 import { renderApp, terminateApp } from '@test/render-app';
 
 const ROW = 'Favori kameralarım';

@@ -1,8 +1,9 @@
 import { selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { setFavourites } from '@/stores/camera-preferences';
+import { useFontScale } from '@/theme';
 
 import type { Camera } from '../camera-rules';
 import { DraggableRow } from './draggable-row';
@@ -17,8 +18,8 @@ function moveId(ids: string[], movedId: string, index: number): string[] {
 }
 
 export function SortableFavourites({ favourites }: { favourites: Camera[] }) {
-  const { fontScale } = useWindowDimensions();
-  const rowHeight = ROW_PADDING + ROW_TEXT_HEIGHT * Math.max(1, fontScale);
+  const fontScale = useFontScale();
+  const rowHeight = ROW_PADDING + ROW_TEXT_HEIGHT * fontScale;
   const ids = favourites.map(({ id }) => id);
   // The order during a drag. It is stored when the row is dropped.
   const [previewIds, setPreviewIds] = useState<string[] | null>(null);

@@ -1,10 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { buildCameraList } from '@test/builders/camera';
-import { getTileNames, pressButton, renderWithCameras } from '@test/cameras';
+import { buildCamera, buildCameraList } from '@test/builders/camera';
+import { buildList } from '@test/builders/list';
+import { getTileNames, renderWithCameras } from '@test/cameras';
 import { getPlayers } from '@test/fakes/expo-video';
 import { setNetworkConnected } from '@test/phone-state';
+import { pressButton } from '@test/press-button';
 import { renderApp } from '@test/render-app';
 
 async function searchCameras(text) {
@@ -72,6 +74,21 @@ it('loads the grid on retry after a failed request', async () => {
   await pressButton('Tekrar dene');
 
   expect(getTileNames('Tüm kameralar')).toHaveLength(5);
+});
+
+describe('when no camera has a stream', () => {
+  beforeEach(async () => {
+    const list = buildList([buildCamera({ streamUrl: null, online: false })]);
+    await renderApp('/cameras', { responses: { 'GET /cameras': list } });
+  });
+
+  it('does not offer Multi-view', () => {
+    expect(screen.queryByRole('button', { name: 'Çoklu izle' })).not.toBeOnTheScreen();
+  });
+
+  it('does not count the cameras as off air', () => {
+    expect(screen.queryByText('0 / 1 yayında')).not.toBeOnTheScreen();
+  });
 });
 
 it('shows the ad slot to a free user', async () => {

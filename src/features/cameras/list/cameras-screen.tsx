@@ -40,6 +40,8 @@ export function CamerasScreen() {
     .filter((camera) => matchesSearch(camera.name, searchText));
   const categoryTitle = category === 'all' ? t('cameras.all') : t(`cameras.filter.${category}`);
   const gridTitle = searchText === '' ? categoryTitle : t('cameras.search.results');
+  // Without the camera feed, every camera has only its page: there is nothing to count or stack.
+  const hasStreams = cameras.some(({ streamUrl }) => streamUrl !== null);
 
   function resetFilters(): void {
     setCategory('all');
@@ -83,6 +85,7 @@ export function CamerasScreen() {
         <SectionHeader
           title={gridTitle}
           accessory={
+            hasStreams &&
             matches.length > 0 && <OnlineCountPill cameras={matches} freshness={freshness} />
           }
         />
@@ -97,7 +100,7 @@ export function CamerasScreen() {
         </QueryContent>
         <AdPlacement />
       </StackScreen>
-      {query.data && !isSearching && (
+      {hasStreams && !isSearching && (
         <Button
           icon="albums"
           shape="floating"

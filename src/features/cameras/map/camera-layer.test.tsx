@@ -1,8 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildCamera } from '@test/builders/camera';
-import { pressButton, renderWithCameras } from '@test/cameras';
+import { renderWithCameras } from '@test/cameras';
 import { getPlayers } from '@test/fakes/expo-video';
+import { pressButton } from '@test/press-button';
 
 const MARKER_LABEL = 'Meydan, kamera, Yayında';
 const ROW_LABEL = 'Meydan, Merkez, Yayında';

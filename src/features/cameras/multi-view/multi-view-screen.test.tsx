@@ -3,8 +3,9 @@ import { screen } from 'expo-router/testing-library';
 
 import { useEntitlementStore } from '@/stores/entitlement';
 import { buildStreamUrl } from '@test/builders/camera';
-import { pressButton, renderWithCameras } from '@test/cameras';
+import { renderWithCameras } from '@test/cameras';
 import { exhaustRetries, getPlayers, playStreams } from '@test/fakes/expo-video';
+import { pressButton } from '@test/press-button';
 import { terminateApp } from '@test/render-app';
 
 const TWO_IDS = ['meydan', 'ganita'];

@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { corners, createThemedStyles, spacing } from '@/theme';
 
 import type { Camera } from '../camera-rules';
 import { CameraStream } from '../stream/camera-stream';
+import { SoundButton } from '../stream/sound-button';
 
 interface MultiViewStreamProps {
   camera: Camera;
@@ -27,11 +27,6 @@ export function MultiViewStream({
   const { width } = useWindowDimensions();
   const { name } = camera;
 
-  function unmuteStream(): void {
-    void selectionAsync();
-    setUnmutedCameraId(camera.id);
-  }
-
   return (
     <View>
       <CameraStream
@@ -40,11 +35,10 @@ export function MultiViewStream({
         width={width - 2 * spacing.lg}
         isMuted={isMuted}
         soundButton={
-          <IconButton
-            icon={isMuted ? 'volume-mute' : 'volume-high'}
-            variant={isMuted ? 'scrim' : 'filled'}
+          <SoundButton
+            isMuted={isMuted}
             accessibilityLabel={t(`cameras.multiView.${isMuted ? 'unmute' : 'unmuted'}`, { name })}
-            onPress={unmuteStream}
+            onPress={() => setUnmutedCameraId(camera.id)}
           />
         }
         onUnavailableChange={onUnavailableChange}

@@ -8,7 +8,6 @@ import { spacing } from '@/theme';
 
 import type { Camera } from '../camera-rules';
 import { useMultiView } from '../multi-view/use-multi-view';
-import { OpenPageButton } from '../stream/open-page-button';
 
 interface PlayerActionsProps {
   camera: Camera;
@@ -30,26 +29,23 @@ export function PlayerActions({ camera, cameras }: PlayerActionsProps) {
   }
 
   return (
-    <>
-      <View style={styles.row}>
-        {camera.status !== 'pageOnly' && (
-          <Button
-            icon="albums"
-            label={t('cameras.multiView.open')}
-            onPress={openInMultiView}
-            style={styles.button}
-          />
-        )}
+    <View style={styles.row}>
+      {camera.status !== 'pageOnly' && (
         <Button
-          icon="map"
-          variant="secondary"
-          label={t('cameras.player.showOnMap')}
-          onPress={() => router.dismissTo({ pathname: '/traffic', params: { camera: camera.id } })}
+          icon="albums"
+          label={t('cameras.multiView.open')}
+          onPress={openInMultiView}
           style={styles.button}
         />
-      </View>
-      {camera.status === 'offline' && <OpenPageButton camera={camera} variant="secondary" />}
-    </>
+      )}
+      <Button
+        icon="map"
+        variant="secondary"
+        label={t('cameras.player.showOnMap')}
+        onPress={() => router.dismissTo({ pathname: '/traffic', params: { camera: camera.id } })}
+        style={styles.button}
+      />
+    </View>
   );
 }
 

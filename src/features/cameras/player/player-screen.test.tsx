@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { buildStreamUrl } from '@test/builders/camera';
 import { buildList } from '@test/builders/list';
 import { buildOppositeRoute, buildRoute } from '@test/builders/route';
-import { getTileNames, pressButton, renderWithCameras } from '@test/cameras';
-import { getPlayers, playStreams } from '@test/fakes/expo-video';
+import { getTileNames, renderWithCameras } from '@test/cameras';
+import { exhaustRetries, getPlayers, playStreams } from '@test/fakes/expo-video';
+import { pressButton } from '@test/press-button';
 
 const PATH = '/cameras/meydan';
 const PAGE_ONLY = { meydan: { streamUrl: null, online: false } };
@@ -89,6 +91,14 @@ it('opens the page of a camera that has no stream', async () => {
   await pressButton('Belediyenin sayfasında izle');
 
   expect(Linking.openURL).toHaveBeenCalledWith('https://cameras.example/meydan');
+});
+
+it('offers the page of an online camera whose stream fails on the phone', async () => {
+  await renderWithCameras(PATH);
+
+  await exhaustRetries(buildStreamUrl('meydan'));
+
+  expect(screen.getByRole('button', { name: 'Belediyenin sayfasında izle' })).toBeOnTheScreen();
 });
 
 it('records a view when the page opens', async () => {

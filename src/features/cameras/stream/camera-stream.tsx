@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Text } from '@/components/text';
-import { createThemedStyles, spacing, themes } from '@/theme';
+import { createThemedStyles, spacing } from '@/theme';
 
 import { OpenPageButton } from './open-page-button';
 import { StreamPlayer, type StreamPlayerProps } from './stream-player';
@@ -40,7 +40,7 @@ export function CameraStream({ camera, width, style, ...playerProps }: CameraStr
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: { overflow: 'hidden', backgroundColor: themes.dark.colors.background },
+  frame: { overflow: 'hidden' },
   pageOffer: {
     flexGrow: 1,
     alignItems: 'center',

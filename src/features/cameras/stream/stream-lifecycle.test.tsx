@@ -2,10 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { buildStreamUrl } from '@test/builders/camera';
-import { pressButton, renderWithCameras } from '@test/cameras';
+import { renderWithCameras } from '@test/cameras';
 import { advanceTime } from '@test/clock';
 import { failStream, getPlayers, playStreams, videoViewMethods } from '@test/fakes/expo-video';
 import { setAppState } from '@test/phone-state';
+import { pressButton } from '@test/press-button';
 
 const VIEW_ENDPOINT = 'POST /cameras/meydan/views';
 

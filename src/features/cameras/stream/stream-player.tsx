@@ -2,10 +2,11 @@ import { useIsFocused } from 'expo-router';
 import type { VideoView } from 'expo-video';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { useIsForeground } from '@/lib/use-is-foreground';
+import { themes } from '@/theme';
 
 import type { Camera } from '../camera-rules';
 import { StreamOverlay } from './stream-overlay';
@@ -67,7 +68,11 @@ export function StreamPlayer({
   }
   return (
     <>
-      {state.phase !== 'playing' && <CameraStill camera={camera} style={StyleSheet.absoluteFill} />}
+      {state.phase === 'playing' ? (
+        <View style={[StyleSheet.absoluteFill, styles.letterbox]} />
+      ) : (
+        <CameraStill camera={camera} style={StyleSheet.absoluteFill} />
+      )}
       {isInView && state.phase !== 'backoff' && (
         <StreamVideo
           ref={viewRef}
@@ -94,3 +99,7 @@ export function StreamPlayer({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  letterbox: { backgroundColor: themes.dark.colors.background },
+});

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildStreamUrl } from '@test/builders/camera';
-import { pressButton, publishCameras, renderWithCameras } from '@test/cameras';
+import { publishCameras, renderWithCameras } from '@test/cameras';
 import { advanceTime } from '@test/clock';
 import { exhaustRetries, failStream, getPlayers, playStreams } from '@test/fakes/expo-video';
 import { setNetworkConnected } from '@test/phone-state';
+import { pressButton } from '@test/press-button';
 
 const PATH = '/cameras/meydan';
 const STREAM_URL = buildStreamUrl('meydan');

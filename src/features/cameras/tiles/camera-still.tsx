@@ -1,22 +1,27 @@
 import { Image, type ImageSource } from 'expo-image';
-import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { SECOND_MS } from '@/lib/time';
 import { useNow } from '@/lib/use-now';
 import { createThemedStyles } from '@/theme';
 
 import type { Camera } from '../camera-rules';
+import { useIsInView } from '../use-is-in-view';
 import { POSTERS } from './posters';
 
 const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
+const MAX_MEMORY_CACHE_BYTES = 96 * 1024 * 1024;
 
-/** Counts refresh intervals, and stops counting while the screen is hidden. */
+// Every refresh caches another decoded thumbnail, and on iOS the cache has no limit by default.
+if (Platform.OS === 'ios') Image.configureCache({ maxMemoryCost: MAX_MEMORY_CACHE_BYTES });
+
+/** Counts refresh intervals, and stops counting while the screen is out of view. */
 function useRefreshIndex(): number {
+  const isInView = useIsInView();
   const currentIndex = Math.floor(useNow() / REFRESH_INTERVAL_MS);
   const [index, setIndex] = useState(currentIndex);
-  if (useIsFocused() && index !== currentIndex) setIndex(currentIndex);
+  if (isInView && index !== currentIndex) setIndex(currentIndex);
   return index;
 }
 

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, publishCameras, renderWithCameras } from '@test/cameras';
+import { publishCameras, renderWithCameras } from '@test/cameras';
 import { advanceTime } from '@test/clock';
-import { setNetworkConnected } from '@test/phone-state';
+import { setAppState, setNetworkConnected } from '@test/phone-state';
+import { pressButton } from '@test/press-button';
 
 function getTile() {
   return screen.getByRole('button', { name: /^Meydan,/ });
@@ -83,6 +84,16 @@ it('requests no thumbnail for a hidden screen', async () => {
   await renderWithCameras('/');
   const { uri } = getThumbnailSource();
   await pressButton('En yoğun yollar');
+
+  await advanceTime(30_000);
+
+  expect(getThumbnailSource().uri).toBe(uri);
+});
+
+it('requests no thumbnail in the background', async () => {
+  await renderWithCameras('/');
+  const { uri } = getThumbnailSource();
+  await setAppState('background');
 
   await advanceTime(30_000);
 
