@@ -2,16 +2,19 @@ import { router } from 'expo-router';
 import isDeepEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/badge';
 import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { corners, flowColors, spacing } from '@/theme';
+import { corners, flowColors, spacing, useFontScale } from '@/theme';
 
 import { type DisplayedMinutes, type FlowLevel, LEVEL_TEXT_COLORS } from './route-rules';
 import { describeMinutes } from './route-text';
+
+/** On a narrower screen, or with larger text, the badge goes beneath the names. */
+const MIN_WIDTH_FOR_INLINE_BADGE = 340;
 
 interface TravelTimeRowProps {
   /** The route whose detail screen the row opens. */
@@ -36,6 +39,8 @@ export const TravelTimeRow = memo(function TravelTimeRow({
   minutes,
 }: TravelTimeRowProps) {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const isBadgeInline = width / useFontScale() >= MIN_WIDTH_FOR_INLINE_BADGE;
   const color = LEVEL_TEXT_COLORS[level];
   const labelParts = [
     title,
@@ -51,8 +56,8 @@ export const TravelTimeRow = memo(function TravelTimeRow({
       style={styles.row}
     >
       <View style={[styles.levelBar, { backgroundColor: flowColors[level] }]} />
-      <View style={styles.description}>
-        <View style={styles.names}>
+      <View style={isBadgeInline ? styles.inlineDescription : styles.stackedDescription}>
+        <View style={isBadgeInline ? styles.inlineNames : styles.stackedNames}>
           <View style={styles.titleLine}>
             <Text variant="label" style={styles.title}>
               {title}
@@ -95,14 +100,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   levelBar: { ...corners.pill, width: 4, height: 36 },
-  description: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
-  names: { flexGrow: 1, flexBasis: 110 },
+  inlineDescription: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  inlineNames: { flex: 1 },
+  stackedDescription: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  stackedNames: { alignSelf: 'stretch' },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
   minutes: { alignItems: 'flex-end', minWidth: 54 },

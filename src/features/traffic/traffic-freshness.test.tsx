@@ -49,13 +49,19 @@ describe('stale data', () => {
     expect(screen.getByText('+8 dk')).toBeOnTheScreen();
   });
 
-  it('marks data stale once its own timestamp is over ten minutes old', async () => {
+  it('keeps data live while its own timestamp is ten minutes old', async () => {
     await renderTraffic();
 
     await advanceTime(9 * MINUTE_MS);
-    expect(screen.getByText('Canlı · 10 dk önce')).toBeOnTheScreen();
 
-    await advanceTime(MINUTE_MS);
+    expect(screen.getByText('Canlı · 10 dk önce')).toBeOnTheScreen();
+  });
+
+  it('marks data stale once its own timestamp is over ten minutes old', async () => {
+    await renderTraffic();
+
+    await advanceTime(10 * MINUTE_MS);
+
     expect(screen.getByText('Güncel değil · 11 dk önce')).toBeOnTheScreen();
   });
 

@@ -6,6 +6,7 @@ import { buildList } from '@test/builders/list';
 import { buildOppositeRoute, buildRoute, buildRouteWithoutReading } from '@test/builders/route';
 import { getTimestampMinutesAgo } from '@test/clock';
 import { createFakeLocation, MEYDAN_POSITION } from '@test/fakes/location';
+import { pressButton } from '@test/press-button';
 import { renderApp } from '@test/render-app';
 
 function renderTraffic({
@@ -139,5 +140,14 @@ describe('map', () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Ayarları aç' }));
 
     expect(location.openSettings).toHaveBeenCalled();
+  });
+
+  it('dismisses the denial notice when its button is pressed', async () => {
+    await renderTraffic({ services: { location: createFakeLocation({ permission: 'denied' }) } });
+    await pressButton('Konumum');
+
+    await pressButton('Ayarları aç');
+
+    expect(screen.queryByText('Konum izni kapalı.')).not.toBeOnTheScreen();
   });
 });

@@ -1,9 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MapSheet } from '@/components/map-sheet';
+import { MapSheet, type MapSheetHandle } from '@/components/map-sheet';
 import { buildCameraMarker, getCameraMarkerId } from '@/features/cameras/map/camera-marker';
 import { useCameraLink } from '@/features/cameras/map/use-camera-link';
 import { openCamera } from '@/features/cameras/open-camera';
@@ -22,11 +22,13 @@ import { spacing } from '@/theme';
 import { FlowLegend } from './map/flow-legend';
 import { LayerChips, type MapLayers } from './map/layer-chips';
 import { MapControls } from './map/map-controls';
+import { TIME_LABEL_MARGIN } from './map/time-labels';
 import { TrafficMap } from './map/traffic-map';
 import { RouteList, RouteListHeader } from './route-list';
 
 const SHEET_HEIGHT_FRACTION = 0.4;
-const TOP_OVERLAY_HEIGHT = 92;
+/** The layer chips and the legend. */
+const TOP_OVERLAY_HEIGHT = 88;
 /** Keeps the map provider's logo and legal link above the floating buttons. */
 const CONTROLS_HEIGHT = 56;
 const POSITION_FOCUS_RADIUS_M = 900;
@@ -38,6 +40,7 @@ export function TrafficScreen() {
   const { routes, freshness } = useRoutes();
   const { incidents } = useIncidents();
   const { cameras } = useCameras();
+  const sheetRef = useRef<MapSheetHandle>(null);
   const [focus, setFocus] = useState(CITY_CENTRE_BOUNDS);
   const [coveredHeight, setCoveredHeight] = useState(sheetHeight + insets.bottom);
   const [selectedId, setSelectedId] = useState<string>();
@@ -63,9 +66,15 @@ export function TrafficScreen() {
     });
   }
 
+  const selectMapItem = useCallback((id: string) => {
+    setSelectedId(id);
+    // A collapsed sheet would hide the selected row, and an expanded one the map.
+    sheetRef.current?.snapToRestingHeight();
+  }, []);
+
   useCameraLink(cameras, (camera) => {
     setLayers({ ...layers, cameras: true });
-    setSelectedId(getCameraMarkerId(camera));
+    selectMapItem(getCameraMarkerId(camera));
     setFocus(computeBounds([camera], POSITION_FOCUS_RADIUS_M));
   });
 
@@ -100,18 +109,19 @@ export function TrafficScreen() {
         markers={markers}
         focus={focus}
         padding={{
-          top: insets.top + TOP_OVERLAY_HEIGHT,
+          top: insets.top + TOP_OVERLAY_HEIGHT + TIME_LABEL_MARGIN,
           right: spacing.lg,
           bottom: coveredHeight + CONTROLS_HEIGHT,
           left: spacing.lg,
         }}
-        onSelect={setSelectedId}
+        onSelect={selectMapItem}
       />
       <View style={[styles.topOverlay, { top: insets.top }]}>
         <LayerChips layers={layers} incidentCount={incidents.length} onChange={setLayers} />
         <FlowLegend />
       </View>
       <MapSheet
+        ref={sheetRef}
         restingHeight={sheetHeight}
         controls={<MapControls onFitAll={fitAllRoutes} onLocate={showUserPosition} />}
         header={

@@ -3,7 +3,7 @@ import { measureDistanceM, type PolylinePoint, toPosition } from '@/lib/geometry
 
 const LABEL_GAP = 6;
 
-export interface JunctionLabel {
+interface JunctionLabel {
   name: string;
   left: number;
   width: number;

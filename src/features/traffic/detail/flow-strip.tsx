@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/text';
 import { getFlowSegments, type Route } from '@/features/routes/route-rules';
 import { useNow } from '@/lib/use-now';
-import { corners, flowColors, typography } from '@/theme';
+import { corners, flowColors, typography, useFontScale } from '@/theme';
 
 import {
   findEnclosingJunctionNames,
@@ -19,7 +19,7 @@ const CHARACTER_WIDTH = 6.8;
 /** The route as a straight bar in driving order, coloured by segment. */
 export function FlowStrip({ route }: { route: Route }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [width, setWidth] = useState(0);
   const segments = getFlowSegments(route, useNow());
   const progress = measureProgress(route.polyline);

@@ -19,6 +19,11 @@ function renderHistory(points, { isPremium = true } = {}) {
   });
 }
 
+async function stepScrubber(actionName) {
+  const chart = await screen.findByRole('adjustable');
+  fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
 it('rests the scrubber on the latest reading', async () => {
   await renderHistory([buildPoint(61, 12), buildPoint(1, 18)]);
 
@@ -28,11 +33,24 @@ it('rests the scrubber on the latest reading', async () => {
 it('moves the scrubber by an hour for a screen reader', async () => {
   await renderHistory([buildPoint(61, 12), buildPoint(30, 15), buildPoint(1, 18)]);
 
-  fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'decrement' },
-  });
+  await stepScrubber('decrement');
 
   expect(screen.getByText('16:41 · 12 dk')).toBeOnTheScreen();
+});
+
+it('follows new readings after the scrubber is moved back to the latest', async () => {
+  const points = [buildPoint(65, 12), buildPoint(5, 18)];
+  const { server } = await renderHistory(points);
+  await stepScrubber('decrement');
+  await stepScrubber('increment');
+  server.setResponse(
+    'GET /routes/coastal-westbound/history',
+    buildList([...points, buildPoint(0, 20)]),
+  );
+
+  await server.announceUpdate('route_history');
+
+  expect(await screen.findByText('17:42 · 20 dk')).toBeOnTheScreen();
 });
 
 it('does not present the readings of yesterday as today', async () => {

@@ -23,21 +23,24 @@ export function HistoryChart({ points, normalMin }: HistoryChartProps) {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
   const [scrubbedOffsetMs, setScrubbedOffsetMs] = useState<number>();
-  const markedPoint = points[findNearestIndex(points, scrubbedOffsetMs ?? DAY_MS)];
+  const latestOffsetMs = points.at(-1)?.offsetMs ?? 0;
+  const offsetMs = scrubbedOffsetMs ?? latestOffsetMs;
+  const markedPoint = points[findNearestIndex(points, offsetMs)];
   if (!markedPoint) return null;
 
-  function scrubTo({ x }: { x: number }): void {
-    setScrubbedOffsetMs(
-      ((x - PLOT_MARGIN.left) / (width - PLOT_MARGIN.left - PLOT_MARGIN.right)) * DAY_MS,
-    );
+  /** At or beyond the latest reading, the scrubber follows new readings again. */
+  function moveScrubber(nextOffsetMs: number): void {
+    setScrubbedOffsetMs(nextOffsetMs < latestOffsetMs ? Math.max(0, nextOffsetMs) : undefined);
   }
 
-  const stepByHour = ({ nativeEvent }: AccessibilityActionEvent) => {
-    const stepMs = nativeEvent.actionName === 'increment' ? HOUR_MS : -HOUR_MS;
-    setScrubbedOffsetMs(
-      Math.min(DAY_MS, Math.max(0, (scrubbedOffsetMs ?? markedPoint.offsetMs) + stepMs)),
-    );
-  };
+  function scrubTo({ x }: { x: number }): void {
+    const plotWidth = width - PLOT_MARGIN.left - PLOT_MARGIN.right;
+    moveScrubber(((x - PLOT_MARGIN.left) / plotWidth) * DAY_MS);
+  }
+
+  function stepByHour({ nativeEvent }: AccessibilityActionEvent): void {
+    moveScrubber(offsetMs + (nativeEvent.actionName === 'increment' ? HOUR_MS : -HOUR_MS));
+  }
 
   const gesture = Gesture.Race(
     Gesture.Pan()

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { useFreshness } from '@/api/use-freshness';
 import { NotFoundScreen } from '@/components/not-found-screen';
-import { QueryContent } from '@/components/query-content';
+import { QueryFallback } from '@/components/query-content';
 import { SegmentedControl } from '@/components/segmented-control';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { StackScreen } from '@/components/stack-screen';
@@ -28,9 +28,7 @@ export function RouteDetailScreen() {
   if (!query.data) {
     return (
       <StackScreen title="">
-        <QueryContent query={query} skeleton={<RouteDetailSkeleton />}>
-          {() => null}
-        </QueryContent>
+        <QueryFallback query={query} skeleton={<RouteDetailSkeleton />} />
       </StackScreen>
     );
   }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +7,6 @@ import { Card, CardBody } from '@/components/card';
 import { FreshnessPill } from '@/components/freshness-pill';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
-import { buildRouteLines } from '@/features/routes/route-lines';
 import {
   getFlowLevel,
   getRouteMinutes,
@@ -16,15 +14,12 @@ import {
   type Route,
 } from '@/features/routes/route-rules';
 import { formatDistance } from '@/i18n/format';
-import { computeBounds, toPosition } from '@/lib/geometry';
 import { useNow } from '@/lib/use-now';
-import { useServices } from '@/services';
-import type { MapMarker } from '@/services/map-view';
 import { spacing } from '@/theme';
 
 import { FlowStrip } from './flow-strip';
+import { RouteMap } from './route-map';
 
-const MAP_PADDING = { top: 20, right: 24, bottom: 20, left: 24 };
 const TREND_ICONS = {
   rising: 'trending-up',
   falling: 'trending-down',
@@ -90,33 +85,7 @@ export function RouteSummaryCard({ route, freshness }: RouteSummaryCardProps) {
   );
 }
 
-function RouteMap({ route }: { route: Route }) {
-  const { t } = useTranslation();
-  const { MapView } = useServices();
-  const now = useNow();
-  const bounds = useMemo(() => computeBounds(route.polyline.map(toPosition)), [route.polyline]);
-  const destinationMarkers = route.polyline.slice(-1).map((point): MapMarker => ({
-    id: 'destination',
-    position: toPosition(point),
-    appearance: { kind: 'pin', icon: 'flag', color: 'brand' },
-    accessibilityLabel: route.junctions.at(-1)?.name ?? route.name,
-  }));
-  return (
-    <View style={styles.map}>
-      <MapView
-        isStatic
-        accessibilityLabel={t('traffic.detail.map', { name: route.name })}
-        focus={bounds}
-        padding={MAP_PADDING}
-        lines={buildRouteLines(route, now, { width: 5 })}
-        markers={destinationMarkers}
-      />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  map: { height: 150, pointerEvents: 'none' },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

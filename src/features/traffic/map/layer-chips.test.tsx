@@ -1,13 +1,12 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '@test/clock';
+import { pressButton } from '@test/press-button';
 import { renderApp } from '@test/render-app';
 
 it('opens the route planner', async () => {
   await renderApp('/traffic');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Rota planla' }));
-  await advanceTime(1);
+  await pressButton('Rota planla');
 
   expect(screen).toHavePathname('/planner');
 });

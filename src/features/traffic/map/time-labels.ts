@@ -4,6 +4,7 @@ import { offsetPolyline } from '@/features/routes/offset-polyline';
 import {
   getFlowLevel,
   getRouteMinutes,
+  hasFreshReading,
   LEVEL_TEXT_COLORS,
   type Route,
 } from '@/features/routes/route-rules';
@@ -19,6 +20,9 @@ const MAX_LABEL_COUNT = 3;
 const LABEL_OFFSET = 26;
 const MARKER_CLEARANCE = { east: 52, north: 28 };
 const ROAD_CLEARANCE = { east: 32, north: 18 };
+
+/** The screen points that a label needs above its road. */
+export const TIME_LABEL_MARGIN = LABEL_OFFSET + ROAD_CLEARANCE.north;
 
 function countOverlaps(
   centre: Position,
@@ -64,18 +68,23 @@ function findLabelPosition(
   return candidates[0]?.position;
 }
 
+function selectLabelledRoutes({ routes, selectedRoute, now }: TrafficMapState): Route[] {
+  if (selectedRoute) return [selectedRoute];
+  // A label has no age, so a stale route gets one only when the whole list is marked stale.
+  const freshRoutes = routes.filter((route) => hasFreshReading(route, now));
+  return (freshRoutes.length > 0 ? freshRoutes : routes)
+    .filter((route) => !['free', 'unknown'].includes(getFlowLevel(route, now)))
+    .slice(0, MAX_LABEL_COUNT);
+}
+
 /** Labels the selected route, or else the worst congested ones, clear of `otherMarkers`. */
 export function buildTimeLabels(
-  { routes, selectedRoute, metresPerPoint, now }: TrafficMapState,
+  state: TrafficMapState,
   otherMarkers: MapMarker[],
   t: TFunction,
 ): MapMarker[] {
-  const congestedRoutes = routes.filter(
-    (route) => !['free', 'unknown'].includes(getFlowLevel(route, now)),
-  );
-  const labelledRoutes = selectedRoute
-    ? [selectedRoute]
-    : congestedRoutes.slice(0, MAX_LABEL_COUNT);
+  const { metresPerPoint, now } = state;
+  const labelledRoutes = selectLabelledRoutes(state);
   const roadPositions = labelledRoutes.flatMap((route) => route.polyline.map(toPosition));
 
   const labels: MapMarker[] = [];

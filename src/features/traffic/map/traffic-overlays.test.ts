@@ -1,7 +1,7 @@
 import { i18n } from '@/i18n';
 import { measureDistanceM, toPosition } from '@/lib/geometry';
 import { buildOppositeRoute, buildRoute } from '@test/builders/route';
-import { START_TIME } from '@test/clock';
+import { getTimestampMinutesAgo, START_TIME } from '@test/clock';
 
 import { buildTimeLabels } from './time-labels';
 import { buildTrafficLines } from './traffic-lines';
@@ -35,6 +35,12 @@ it('labels congested routes only', () => {
   expect(buildTimeLabels(buildState(), [], i18n.t)).toMatchObject([
     { id: 'coastal-westbound', appearance: { text: '18 dk' } },
   ]);
+});
+
+it('does not label a stale route among fresh ones', () => {
+  const routes = [buildOppositeRoute(), buildRoute({ updatedAt: getTimestampMinutesAgo(24) })];
+
+  expect(buildTimeLabels(buildState({ routes }), [], i18n.t)).toEqual([]);
 });
 
 it('gives two routes on the same road different label positions', () => {
