@@ -132,7 +132,7 @@ impl ResponseError for ApiError {
 
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
-        if is_database_outage(&error) {
+        if is_transient_error(&error) {
             Self::DatabaseUnavailable(error)
         } else {
             Self::Internal(error.into())
@@ -140,17 +140,18 @@ impl From<sqlx::Error> for ApiError {
     }
 }
 
-fn is_database_outage(error: &sqlx::Error) -> bool {
+fn is_transient_error(error: &sqlx::Error) -> bool {
     use sqlx::Error::{Database, Io, PoolClosed, PoolTimedOut, Protocol, Tls};
-    // Connection exception, insufficient resources, operator intervention.
-    const OUTAGE_SQLSTATE_CLASSES: [&str; 3] = ["08", "53", "57"];
+    // Connection exception, deadlock, insufficient resources, lock timeout, operator intervention,
+    // and a write to a primary that has become a read-only standby.
+    const TRANSIENT_SQLSTATE_PREFIXES: [&str; 6] = ["08", "40P01", "53", "55P03", "57", "25006"];
 
     match error {
         Io(_) | Tls(_) | Protocol(_) | PoolTimedOut | PoolClosed => true,
         Database(error) => error.code().is_some_and(|code| {
-            OUTAGE_SQLSTATE_CLASSES
+            TRANSIENT_SQLSTATE_PREFIXES
                 .iter()
-                .any(|class| code.starts_with(class))
+                .any(|prefix| code.starts_with(prefix))
         }),
         _ => false,
     }

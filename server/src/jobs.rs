@@ -2,16 +2,19 @@
 
 use std::{sync::Arc, time::Duration};
 
+use anyhow::Context;
 use futures_util::{FutureExt, future::BoxFuture};
-use tokio::sync::Mutex;
+use tokio::{sync::Mutex, time::timeout};
 use tokio_cron_scheduler::JobScheduler;
 use tokio_util::task::TaskTracker;
 use tracing::Instrument;
 
-use crate::context::AppContext;
+use crate::{context::AppContext, database::create_pool};
 
 /// The interval of every job that deletes expired rows.
 pub const PURGE_INTERVAL: Duration = Duration::from_mins(10);
+/// Cancels an iteration whose database connection hangs, which would block all later iterations.
+pub const JOB_TIMEOUT: Duration = Duration::from_secs(60);
 
 type JobFunction = dyn Fn(AppContext) -> BoxFuture<'static, anyhow::Result<()>> + Send + Sync;
 
@@ -19,6 +22,7 @@ type JobFunction = dyn Fn(AppContext) -> BoxFuture<'static, anyhow::Result<()>> 
 pub struct Job {
     name: String,
     interval: Duration,
+    timeout: Duration,
     function: Box<JobFunction>,
     run_lock: Mutex<()>,
 }
@@ -35,6 +39,7 @@ impl Job {
         Self {
             name: name.to_owned(),
             interval,
+            timeout: JOB_TIMEOUT,
             function: Box::new(move |context| function(context).boxed()),
             run_lock: Mutex::new(()),
         }
@@ -49,14 +54,20 @@ impl Job {
         let Ok(_guard) = self.run_lock.try_lock() else {
             return Ok(());
         };
-        (self.function)(context)
+        timeout(self.timeout, (self.function)(context))
             .instrument(tracing::info_span!("job", name = self.name))
             .await
+            .with_context(|| format!("iteration exceeded the timeout of {:?}", self.timeout))?
     }
 }
 
 /// Runs `jobs` at their intervals. On shutdown it waits for the running iterations.
 pub async fn run_scheduler(context: &AppContext, jobs: Vec<Job>) -> anyhow::Result<()> {
+    // A separate pool, so that a burst of requests cannot starve the feeds and alerts.
+    let context = AppContext {
+        pool: create_pool((*context.pool.connect_options()).clone()),
+        ..context.clone()
+    };
     let mut scheduler = JobScheduler::new().await?;
     let tracker = TaskTracker::new();
     for job in jobs {
@@ -78,5 +89,35 @@ pub async fn run_scheduler(context: &AppContext, jobs: Vec<Job>) -> anyhow::Resu
 async fn run_and_log(job: Arc<Job>, context: AppContext) {
     if let Err(error) = job.run_once(context).await {
         tracing::warn!(job = job.name, "job failed: {error:#}");
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use clap::Parser;
+
+    use super::*;
+    use crate::{clock::SystemClock, config::Config};
+
+    #[tokio::test]
+    async fn cancels_an_iteration_that_exceeds_the_timeout() {
+        let context = AppContext {
+            config: Arc::new(Config::parse_from([
+                "yoroz-server",
+                "--database-url=unused",
+            ])),
+            pool: create_pool(Default::default()),
+            clock: Arc::new(SystemClock),
+            http_client: Default::default(),
+            shutdown: Default::default(),
+        };
+        let job = Job {
+            timeout: Duration::ZERO,
+            ..Job::new("stalled", PURGE_INTERVAL, |_| std::future::pending())
+        };
+
+        let error = job.run_once(context).await.unwrap_err();
+
+        assert!(error.to_string().contains("timeout"), "{error}");
     }
 }

@@ -1,19 +1,23 @@
 //! Delivers the queue. Each batch is one transaction around one gateway request, so the rows of
 //! a dispatcher that crashes are unlocked unchanged and delivery is at least once.
 
+use std::time::Instant;
+
 use super::{
     batch::build_batch,
     gateway::{self, DeliveryReport},
     queue, recipients,
 };
-use crate::context::AppContext;
+use crate::{context::AppContext, jobs::JOB_TIMEOUT};
 
 /// Sends batches until no delivery is due or the gateway fails.
 pub async fn dispatch_pending_pushes(context: AppContext) -> anyhow::Result<()> {
     let Some(gateway_url) = &context.config.push_gateway_url else {
         return Ok(());
     };
-    while !context.shutdown.is_cancelled() {
+    // The job timeout would interrupt a batch, which is then sent twice. The next iteration resumes.
+    let deadline = Instant::now() + JOB_TIMEOUT / 2;
+    while !context.shutdown.is_cancelled() && Instant::now() < deadline {
         if dispatch_batch(&context, gateway_url).await? == 0 {
             break;
         }

@@ -1,21 +1,19 @@
-use std::net::SocketAddr;
+use std::{net::SocketAddr, sync::Arc};
 
-use sqlx::{
-    PgPool,
-    postgres::{PgConnectOptions, PgPoolOptions},
-};
+use sqlx::{PgPool, postgres::PgConnectOptions};
 use tokio::{
-    io::copy_bidirectional,
+    io::{copy, copy_bidirectional, sink},
     net::{TcpListener, TcpStream},
-    sync::watch,
+    sync::{Notify, watch},
 };
-use yoroz_server::database::ACQUIRE_TIMEOUT;
+use yoroz_server::database::create_pool;
 
 /// A TCP proxy in front of the test's database, which simulates an outage.
 pub struct DatabaseProxy {
     address: SocketAddr,
     options: PgConnectOptions,
     is_available: watch::Sender<bool>,
+    stall_signal: Arc<Notify>,
 }
 
 impl DatabaseProxy {
@@ -25,14 +23,17 @@ impl DatabaseProxy {
             address: listener.local_addr().unwrap(),
             options: (*pool.connect_options()).clone(),
             is_available: watch::Sender::new(true),
+            stall_signal: Arc::default(),
         };
         let (options, is_available) = (proxy.options.clone(), proxy.is_available.subscribe());
+        let stall_signal = proxy.stall_signal.clone();
         tokio::spawn(async move {
             while let Ok((client, _)) = listener.accept().await {
                 tokio::spawn(forward_connection(
                     client,
                     options.clone(),
                     is_available.clone(),
+                    stall_signal.clone(),
                 ));
             }
         });
@@ -45,14 +46,17 @@ impl DatabaseProxy {
             .clone()
             .host("127.0.0.1")
             .port(self.address.port());
-        PgPoolOptions::new()
-            .acquire_timeout(ACQUIRE_TIMEOUT)
-            .connect_lazy_with(options)
+        create_pool(options)
     }
 
     /// While `is_available` is false, open connections are closed and new ones are dropped.
     pub fn set_available(&self, is_available: bool) {
         self.is_available.send_replace(is_available);
+    }
+
+    /// Open connections stay open and never answer again, as after a failover. New ones work.
+    pub fn stall_open_connections(&self) {
+        self.stall_signal.notify_waiters();
     }
 }
 
@@ -60,13 +64,19 @@ async fn forward_connection(
     mut client: TcpStream,
     options: PgConnectOptions,
     mut is_available: watch::Receiver<bool>,
+    stall_signal: Arc<Notify>,
 ) {
     let mut database = TcpStream::connect((options.get_host(), options.get_port()))
         .await
         .unwrap();
-    tokio::select! {
+    let is_stalled = tokio::select! {
         biased;
-        _ = is_available.wait_for(|is_available| !is_available) => {}
-        _ = copy_bidirectional(&mut client, &mut database) => {}
+        _ = is_available.wait_for(|is_available| !is_available) => false,
+        _ = stall_signal.notified() => true,
+        _ = copy_bidirectional(&mut client, &mut database) => false,
+    };
+    drop(database);
+    if is_stalled {
+        let _ = copy(&mut client, &mut sink()).await;
     }
 }
