@@ -14,6 +14,8 @@ CREATE TABLE pharmacies (
     duty_ends_at timestamptz NOT NULL,
     -- When the feed last listed the row.
     listed_at timestamptz NOT NULL,
+    -- The first of the consecutive reads that omitted the row. Null while the feed lists it.
+    unlisted_since timestamptz,
     PRIMARY KEY (duty_date, id),
     CHECK ((lat IS NULL) = (lng IS NULL))
 );

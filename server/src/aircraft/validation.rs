@@ -9,7 +9,7 @@ use super::{
     model::{Aircraft, Observation},
     sources::SourceObservation,
 };
-use crate::{clock::MAX_CLOCK_SKEW, feeds::collect_valid_items};
+use crate::feeds::{collect_valid_items, reject_future_timestamp};
 
 const IDENTIFIER_LENGTHS: RangeInclusive<usize> = 1..=16;
 const ALTITUDES_M: RangeInclusive<f64> = -500.0..=25_000.0;
@@ -28,10 +28,7 @@ pub fn validate_observation(
     )?;
     let latest_seen_at = aircraft.iter().map(|item| item.seen_at).max();
     let observed_at = source.observed_at.or(latest_seen_at).unwrap_or(now);
-    ensure!(
-        observed_at <= now + MAX_CLOCK_SKEW,
-        "response timestamp {observed_at} is in the future"
-    );
+    reject_future_timestamp("response", observed_at, now)?;
 
     aircraft.retain(|item| observed_at - item.seen_at <= MAX_POSITION_AGE);
     aircraft.sort_by_cached_key(|item| (item.icao24.clone(), Reverse(item.seen_at)));
@@ -64,10 +61,7 @@ fn validate_aircraft(source: Aircraft, now: DateTime<Utc>) -> anyhow::Result<Air
         ALTITUDES_M.contains(&altitude_m),
         "{icao24}: impossible altitude of {altitude_m} m"
     );
-    ensure!(
-        seen_at <= now + MAX_CLOCK_SKEW,
-        "{icao24}: timestamp {seen_at} is in the future"
-    );
+    reject_future_timestamp(&icao24, seen_at, now)?;
     Ok(Aircraft {
         icao24,
         callsign: source

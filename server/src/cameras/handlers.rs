@@ -37,10 +37,7 @@ pub async fn record_camera_view(
         return Err(ApiError::NotFound);
     }
 
-    let mut transaction = context.pool.begin().await?;
-    if !repository::lock_device(&mut transaction, device.id).await? {
-        return Err(ApiError::Unauthorized);
-    }
+    let mut transaction = device.begin_locked(&context.pool).await?;
     let now = context.clock.now();
     let last_view_time =
         repository::load_last_view_time(&mut transaction, device.id, &camera_id).await?;

@@ -80,18 +80,6 @@ pub async fn save_probe_results(
     Ok(())
 }
 
-/// Serialises the device's views, and delays its deletion, until the transaction ends.
-/// Returns false when the device is already deleted.
-pub async fn lock_device(connection: &mut PgConnection, device_id: Uuid) -> sqlx::Result<bool> {
-    let id = sqlx::query_scalar!(
-        "SELECT id FROM devices WHERE id = $1 FOR NO KEY UPDATE",
-        device_id
-    )
-    .fetch_optional(connection)
-    .await?;
-    Ok(id.is_some())
-}
-
 pub async fn load_last_view_time(
     connection: &mut PgConnection,
     device_id: Uuid,

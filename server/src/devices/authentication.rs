@@ -2,6 +2,7 @@ use actix_web::{FromRequest, HttpRequest, dev::Payload, http::header::AUTHORIZAT
 use anyhow::Context;
 use futures_util::future::LocalBoxFuture;
 use sha2::{Digest, Sha256};
+use sqlx::{PgPool, PgTransaction};
 use uuid::Uuid;
 
 use super::repository;
@@ -19,6 +20,18 @@ pub fn hash_token(token: &str) -> Vec<u8> {
 /// The device that owns the request's bearer token. Extraction fails with 401 when there is none.
 pub struct AuthenticatedDevice {
     pub id: Uuid,
+}
+
+impl AuthenticatedDevice {
+    /// Begins a transaction that excludes the device's other writes and its deletion.
+    /// Fails with 401 when the device has been deleted since it was authenticated.
+    pub async fn begin_locked(&self, pool: &PgPool) -> Result<PgTransaction<'static>, ApiError> {
+        let mut transaction = pool.begin().await?;
+        if !repository::lock_device(&mut transaction, self.id).await? {
+            return Err(ApiError::Unauthorized);
+        }
+        Ok(transaction)
+    }
 }
 
 impl FromRequest for AuthenticatedDevice {

@@ -1,5 +1,5 @@
 use chrono::{DateTime, Utc};
-use sqlx::PgPool;
+use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use super::model::Platform;
@@ -33,6 +33,14 @@ pub async fn update_last_seen(
     )
     .fetch_optional(pool)
     .await
+}
+
+/// Returns false when the device is already deleted.
+pub async fn lock_device(connection: &mut PgConnection, id: Uuid) -> sqlx::Result<bool> {
+    let row = sqlx::query!("SELECT id FROM devices WHERE id = $1 FOR NO KEY UPDATE", id)
+        .fetch_optional(connection)
+        .await?;
+    Ok(row.is_some())
 }
 
 pub async fn delete_device(pool: &PgPool, id: Uuid) -> sqlx::Result<()> {

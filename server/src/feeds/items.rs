@@ -41,6 +41,14 @@ pub fn parse_json_items<T: DeserializeOwned>(body: &str) -> anyhow::Result<Vec<T
     )
 }
 
+/// Runs `parse` on the blocking thread pool, because a large document would delay the other jobs.
+pub async fn spawn_parser<T: Send + 'static>(
+    parse: impl FnOnce() -> anyhow::Result<T> + Send + 'static,
+) -> anyhow::Result<T> {
+    let span = tracing::Span::current();
+    tokio::task::spawn_blocking(move || span.in_scope(parse)).await?
+}
+
 #[cfg(test)]
 mod tests {
     use super::*;

@@ -5,16 +5,20 @@ pub mod datex;
 mod items;
 mod schedule;
 mod settings;
+mod time;
 mod values;
 
 use std::time::Duration;
 
 pub use self::{
     client::FeedSource,
-    items::{collect_valid_items, parse_json_items},
+    items::{collect_valid_items, parse_json_items, spawn_parser},
     schedule::{create_feed_job, load_last_success},
     settings::{FeedConfig, FeedFormat, FeedSettings},
-    values::{FeedNumber, FeedText, FeedTime, Keyword, parse_timestamp},
+    time::{parse_date, parse_timestamp, reject_future_timestamp},
+    values::{
+        FeedDate, FeedDegrees, FeedNumber, FeedText, FeedTime, Keyword, Optional, parse_degrees,
+    },
 };
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Hash)]

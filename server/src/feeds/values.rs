@@ -1,14 +1,41 @@
 //! Field types that accept the unambiguous spellings that sources use.
 
-use anyhow::{Context, ensure};
-use chrono::{DateTime, Datelike, NaiveDateTime, Utc};
+use anyhow::Context;
+use chrono::{DateTime, NaiveDate, Utc};
 use serde::{
     Deserialize, Deserializer,
     de::{DeserializeOwned, Error, IntoDeserializer},
 };
 use serde_json::Value;
 
-use crate::clock::from_local_time;
+use super::{parse_date, parse_timestamp};
+
+/// Like `Option<T>`, but an invalid value is logged and read as `None`, which keeps its item.
+pub struct Optional<T>(pub Option<T>);
+
+impl<'de, T: DeserializeOwned> Deserialize<'de> for Optional<T> {
+    fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
+        let value = Option::<Value>::deserialize(deserializer)?;
+        Ok(Self(value.and_then(|value| {
+            T::deserialize(value)
+                .inspect_err(|error| tracing::debug!("ignored an invalid optional value: {error}"))
+                .ok()
+        })))
+    }
+}
+
+impl Optional<FeedText> {
+    /// Returns `None` for empty text too.
+    pub fn into_text(self) -> Option<String> {
+        self.0.map(|text| text.0).filter(|text| !text.is_empty())
+    }
+}
+
+impl Optional<FeedNumber> {
+    pub fn into_f64(self) -> Option<f64> {
+        self.0.map(|number| number.0)
+    }
+}
 
 /// Trimmed text without NUL, which PostgreSQL cannot store. A JSON number is read as its digits.
 #[derive(Debug)]
@@ -31,10 +58,43 @@ pub struct FeedNumber(pub f64);
 impl<'de> Deserialize<'de> for FeedNumber {
     fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
         let FeedText(text) = FeedText::deserialize(deserializer)?;
-        let number = text.parse().ok().filter(|number: &f64| number.is_finite());
-        number
-            .map(Self)
-            .ok_or_else(|| Error::custom(format!("expected a number such as 12.5, got {text:?}")))
+        parse_number(&text).map(Self).map_err(Error::custom)
+    }
+}
+
+fn parse_number(text: &str) -> anyhow::Result<f64> {
+    text.parse()
+        .ok()
+        .filter(|number: &f64| number.is_finite())
+        .with_context(|| format!("expected a number such as 12.5, got {text:?}"))
+}
+
+/// A latitude or longitude in any form that [`parse_degrees`] accepts.
+#[derive(Clone, Copy, Debug)]
+pub struct FeedDegrees(pub f64);
+
+impl<'de> Deserialize<'de> for FeedDegrees {
+    fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
+        let FeedText(text) = FeedText::deserialize(deserializer)?;
+        parse_degrees(&text).map(Self).map_err(Error::custom)
+    }
+}
+
+/// A coordinate has no thousands separator, so its comma is a decimal separator.
+pub fn parse_degrees(text: &str) -> anyhow::Result<f64> {
+    parse_number(&text.replace(',', "."))
+}
+
+/// A date in any form that [`parse_date`] accepts.
+#[derive(Clone, Copy, Debug)]
+pub struct FeedDate(pub NaiveDate);
+
+impl<'de> Deserialize<'de> for FeedDate {
+    fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
+        let FeedText(text) = FeedText::deserialize(deserializer)?;
+        parse_date(&text).map(Self).ok_or_else(|| {
+            Error::custom(format!("expected a date such as 2027-01-08, got {text:?}"))
+        })
     }
 }
 
@@ -65,53 +125,12 @@ impl<'de, T: DeserializeOwned> Deserialize<'de> for Keyword<T> {
     }
 }
 
-/// Parses ISO 8601, with `T` or a space and optional seconds. Without an offset it is local time.
-pub fn parse_timestamp(text: &str) -> anyhow::Result<DateTime<Utc>> {
-    let iso_text = text.trim().to_uppercase().replacen(' ', "T", 1);
-    let timestamp = ["%FT%T%.f", "%FT%R"]
-        .into_iter()
-        .find_map(
-            |format| match DateTime::parse_from_str(&iso_text, &format!("{format}%#z")) {
-                Ok(timestamp) => Some(timestamp.to_utc()),
-                Err(_) => from_local_time(NaiveDateTime::parse_from_str(&iso_text, format).ok()?),
-            },
-        )
-        .with_context(|| format!("expected an ISO 8601 timestamp, got {text:?}"))?;
-    // Rejects sentinels such as 0001-01-01, and keeps date arithmetic from overflowing.
-    ensure!(
-        (2000..=9999).contains(&timestamp.year()),
-        "year must be between 2000 and 9999, got {text:?}"
-    );
-    Ok(timestamp)
-}
-
 #[cfg(test)]
 mod tests {
     use serde_json::{from_value, json};
 
     use super::*;
     use crate::traffic::CongestionLevel;
-
-    #[test]
-    fn reads_every_timestamp_spelling_as_the_same_instant() {
-        let expected: DateTime<Utc> = "2027-01-08T14:42:00Z".parse().unwrap();
-
-        for text in [
-            "2027-01-08T14:42:00.000Z",
-            "2027-01-08t14:42z",
-            "2027-01-08T17:42:00+03:00",
-            "2027-01-08 17:42:00 +0300",
-            "2027-01-08T17:42:00",
-            " 2027-01-08 17:42 ",
-        ] {
-            assert_eq!(parse_timestamp(text).unwrap(), expected, "{text}");
-        }
-    }
-
-    #[test]
-    fn rejects_a_timestamp_with_an_ambiguous_date() {
-        assert!(parse_timestamp("01/02/2027 10:00").is_err());
-    }
 
     #[test]
     fn reads_a_quoted_number() {

@@ -51,7 +51,7 @@ pub async fn report_accident(
             reason: "lat and lng must be inside Trabzon province".to_owned(),
         });
     }
-    Ok(match submit_report(&context, device.id, &report.0).await? {
+    Ok(match submit_report(&context, &device, &report.0).await? {
         ReportOutcome::Stored(incident) => HttpResponse::Created().json(incident),
         ReportOutcome::Duplicate(incident) => HttpResponse::Ok().json(incident),
     })

@@ -1,5 +1,5 @@
 use chrono::{DateTime, Utc};
-use sqlx::{PgConnection, PgExecutor, PgPool, PgTransaction};
+use sqlx::{PgConnection, PgExecutor, PgTransaction};
 use uuid::Uuid;
 
 use super::{
@@ -7,14 +7,13 @@ use super::{
     rules::INCIDENT_LIFETIME,
 };
 
-/// Begins a transaction that excludes every other writer of incidents and reports, in any process.
+/// Excludes every other writer of incidents and reports, in any process, until `transaction` ends.
 /// Row locks would not stop two first reports of one accident from each creating an incident.
-pub async fn begin_locked(pool: &PgPool) -> sqlx::Result<PgTransaction<'static>> {
-    let mut transaction = pool.begin().await?;
+pub async fn lock_incidents(transaction: &mut PgTransaction<'_>) -> sqlx::Result<()> {
     sqlx::query!("SELECT pg_advisory_xact_lock(hashtextextended('incident-writes', 0))")
-        .execute(&mut *transaction)
+        .execute(&mut **transaction)
         .await?;
-    Ok(transaction)
+    Ok(())
 }
 
 /// Newest first. Omits a user incident whose reports were all deleted with their devices.

@@ -1,3 +1,6 @@
+use std::ops::RangeInclusive;
+
+use anyhow::ensure;
 use chrono::{DateTime, TimeDelta, Utc};
 use uuid::Uuid;
 
@@ -14,6 +17,17 @@ const MAX_ROUTE_DISTANCE_M: f64 = 150.0;
 const SAME_ACCIDENT_DISTANCE_M: f64 = 500.0;
 const CONFIRMING_DEVICE_COUNT: i64 = 3;
 const MIN_REPORT_INTERVAL: TimeDelta = TimeDelta::minutes(10);
+/// The upper limit keeps an id indexable.
+const FEED_ID_LENGTHS: RangeInclusive<usize> = 1..=1024;
+
+pub fn validate_incident(incident: FeedIncident) -> anyhow::Result<FeedIncident> {
+    let id_length = incident.feed_id.len();
+    ensure!(
+        FEED_ID_LENGTHS.contains(&id_length),
+        "id must have {FEED_ID_LENGTHS:?} bytes, got {id_length}"
+    );
+    Ok(incident)
+}
 
 /// A national feed also lists other provinces and planned works. Neither is an error.
 pub fn is_relevant(incident: &FeedIncident, now: DateTime<Utc>) -> bool {

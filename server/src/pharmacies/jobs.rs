@@ -1,41 +1,54 @@
-use tokio::task::spawn_blocking;
-
 use super::{
     duty_day::{get_previous_duty_date, get_retained_dates},
     model::Pharmacy,
     normalisation::normalise_pharmacy,
     repository,
-    rules::{group_by_duty_date, is_partial_list},
+    rules::{REMOVAL_DELAY, group_by_duty_date, is_partial_list, restore_missing_values},
     sources,
 };
 use crate::{
     context::AppContext,
-    feeds::{FeedFormat, FeedSource, collect_valid_items},
+    feeds::{FeedFormat, FeedSource, collect_valid_items, spawn_parser},
 };
 
 pub async fn refresh_pharmacy_feed(context: AppContext, source: FeedSource) -> anyhow::Result<()> {
     let body = source.fetch_text().await?;
     let district_names = repository::load_district_names(&context.pool).await?;
-    let results =
-        spawn_blocking(move || parse_feed(&body, source.config.format, &district_names)).await??;
+    let format = source.config.format;
+    let results = spawn_parser(move || parse_feed(&body, format, &district_names)).await?;
     let is_every_item_valid = results.iter().all(Result::is_ok);
-    let lists = group_by_duty_date(collect_valid_items(results)?);
+    let mut lists = group_by_duty_date(collect_valid_items(results)?);
+    let max_list_length = lists.values().map(Vec::len).max().unwrap_or_default();
 
     let now = context.clock.now();
     let mut transaction = context.pool.begin().await?;
-    for (&duty_date, listed) in lists.range(get_retained_dates(now)) {
+    for (&duty_date, listed) in lists.range_mut(get_retained_dates(now)) {
         let stored = repository::load_pharmacies(&mut *transaction, duty_date).await?;
-        if is_partial_list(listed, &stored) {
-            tracing::warn!(%duty_date, "ignored a list that lacks most stored rows or values");
+        // The chamber's page lists one day. A few cards of another day are not that day's list.
+        let is_other_day = format == FeedFormat::External && listed.len() < max_list_length;
+        if is_other_day && stored.is_empty() {
             continue;
         }
-        // An invalid item can be a stored pharmacy, so such a response deletes no row.
-        if is_every_item_valid {
-            repository::delete_list(&mut transaction, duty_date).await?;
+        let is_partial = is_partial_list(listed, &stored);
+        if is_partial {
+            tracing::warn!(%duty_date, "the list lacks most stored rows or values");
+            restore_missing_values(listed, &stored);
         }
-        for pharmacy in listed {
+        for pharmacy in listed.iter() {
             repository::upsert_pharmacy(&mut transaction, pharmacy, now).await?;
         }
+        if is_other_day {
+            continue;
+        }
+        // An invalid item can be a stored pharmacy.
+        let is_complete = is_every_item_valid && !is_partial;
+        let cutoff = if is_complete {
+            now
+        } else {
+            now - REMOVAL_DELAY
+        };
+        repository::mark_unlisted_pharmacies(&mut transaction, duty_date, listed, now).await?;
+        repository::delete_pharmacies_unlisted_since(&mut transaction, duty_date, cutoff).await?;
     }
     Ok(transaction.commit().await?)
 }

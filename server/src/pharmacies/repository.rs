@@ -45,7 +45,8 @@ pub async fn upsert_pharmacy(
              (duty_date, id, name, district, address, landmark, phone, lat, lng, duty_ends_at, listed_at)
          VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
          ON CONFLICT (duty_date, id) DO UPDATE
-         SET landmark = $6, phone = $7, lat = $8, lng = $9, duty_ends_at = $10, listed_at = $11",
+         SET name = $3, district = $4, address = $5, landmark = $6, phone = $7, lat = $8, lng = $9,
+             duty_ends_at = $10, listed_at = $11, unlisted_since = NULL",
         pharmacy.duty_date,
         pharmacy.id,
         pharmacy.name,
@@ -63,10 +64,37 @@ pub async fn upsert_pharmacy(
     Ok(())
 }
 
-pub async fn delete_list(connection: &mut PgConnection, duty_date: NaiveDate) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM pharmacies WHERE duty_date = $1", duty_date)
-        .execute(connection)
-        .await?;
+pub async fn mark_unlisted_pharmacies(
+    connection: &mut PgConnection,
+    duty_date: NaiveDate,
+    listed: &[Pharmacy],
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    let listed_ids: Vec<_> = listed.iter().map(|pharmacy| pharmacy.id.clone()).collect();
+    sqlx::query!(
+        "UPDATE pharmacies SET unlisted_since = $3
+         WHERE duty_date = $1 AND id <> ALL($2) AND unlisted_since IS NULL",
+        duty_date,
+        &listed_ids,
+        now
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+pub async fn delete_pharmacies_unlisted_since(
+    connection: &mut PgConnection,
+    duty_date: NaiveDate,
+    cutoff: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM pharmacies WHERE duty_date = $1 AND unlisted_since <= $2",
+        duty_date,
+        cutoff
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }
 

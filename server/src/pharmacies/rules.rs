@@ -1,9 +1,15 @@
 use std::collections::BTreeMap;
 
-use chrono::NaiveDate;
+use chrono::{NaiveDate, TimeDelta};
 
-use super::{model::Pharmacy, turkish::to_sort_key};
+use super::{
+    model::Pharmacy,
+    turkish::{to_match_key, to_sort_key},
+};
 
+/// How long reads that look incomplete must omit a pharmacy before it is removed.
+/// At the default interval, the third such read removes it.
+pub const REMOVAL_DELAY: TimeDelta = TimeDelta::minutes(45);
 /// A loss up to this count is a correction, however short the stored list is.
 const MAX_CORRECTION_COUNT: usize = 2;
 
@@ -13,7 +19,7 @@ pub fn group_by_duty_date(pharmacies: Vec<Pharmacy>) -> BTreeMap<NaiveDate, Vec<
     for pharmacy in pharmacies {
         unique_rows
             .entry((pharmacy.duty_date, pharmacy.id.clone()))
-            .and_modify(|row| merge_repeated_row(row, pharmacy.clone()))
+            .and_modify(|row| merge_repeated_row(row, &pharmacy))
             .or_insert(pharmacy);
     }
     let mut lists: BTreeMap<_, Vec<_>> = BTreeMap::new();
@@ -23,12 +29,16 @@ pub fn group_by_duty_date(pharmacies: Vec<Pharmacy>) -> BTreeMap<NaiveDate, Vec<
     lists
 }
 
-fn merge_repeated_row(row: &mut Pharmacy, repetition: Pharmacy) {
-    row.landmark = row.landmark.take().or(repetition.landmark);
-    row.phone = row.phone.take().or(repetition.phone);
-    row.lat = row.lat.or(repetition.lat);
-    row.lng = row.lng.or(repetition.lng);
+fn merge_repeated_row(row: &mut Pharmacy, repetition: &Pharmacy) {
+    fill_optional_fields(row, repetition);
     row.duty_ends_at = row.duty_ends_at.max(repetition.duty_ends_at);
+}
+
+fn fill_optional_fields(row: &mut Pharmacy, fallback: &Pharmacy) {
+    row.landmark = row.landmark.take().or(fallback.landmark.clone());
+    row.phone = row.phone.take().or(fallback.phone.clone());
+    row.lat = row.lat.or(fallback.lat);
+    row.lng = row.lng.or(fallback.lng);
 }
 
 /// Detects a well-formed response that is truncated or restructured: `listed` has lost more than
@@ -48,6 +58,35 @@ pub fn is_partial_list(listed: &[Pharmacy], stored: &[Pharmacy]) -> bool {
     })
 }
 
+/// Completes each row of `listed` that matches exactly one row of `stored`.
+pub fn restore_missing_values(listed: &mut [Pharmacy], stored: &[Pharmacy]) {
+    for row in listed {
+        let matches: Vec<_> = stored
+            .iter()
+            .filter(|stored_row| is_same_pharmacy(row, stored_row))
+            .collect();
+        if let [stored_row] = matches[..] {
+            row.id = stored_row.id.clone();
+            row.district = stored_row.district.clone();
+            row.address = stored_row.address.clone();
+            fill_optional_fields(row, stored_row);
+        }
+    }
+}
+
+/// An empty field of `row` matches any stored value.
+fn is_same_pharmacy(row: &Pharmacy, stored: &Pharmacy) -> bool {
+    let is_compatible = |text: &str, stored_text: &str| {
+        text.is_empty() || to_match_key(text) == to_match_key(stored_text)
+    };
+    // Without a district field, the parser cannot remove the district's line from an address.
+    let prefixed_address = format!("{} {}", stored.district, stored.address);
+    is_compatible(&row.name, &stored.name)
+        && is_compatible(&row.district, &stored.district)
+        && (is_compatible(&row.address, &stored.address)
+            || is_compatible(&row.address, &prefixed_address))
+}
+
 pub fn sort_by_district(pharmacies: &mut [Pharmacy]) {
     pharmacies.sort_by_cached_key(|pharmacy| {
         (
@@ -60,7 +99,7 @@ pub fn sort_by_district(pharmacies: &mut [Pharmacy]) {
 
 #[cfg(test)]
 mod tests {
-    use chrono::{DateTime, TimeDelta};
+    use chrono::DateTime;
 
     use super::*;
 

@@ -1,14 +1,12 @@
-use tokio::task::spawn_blocking;
-
 use super::{
     model::Location,
-    readings::validate_reading,
     repository,
     sources::{json, open_meteo},
+    validation::validate_reading,
 };
 use crate::{
     context::AppContext,
-    feeds::{FeedFormat, FeedSource, collect_valid_items},
+    feeds::{FeedFormat, FeedSource, collect_valid_items, spawn_parser},
 };
 
 pub async fn refresh_weather_feed(context: AppContext, source: FeedSource) -> anyhow::Result<()> {
@@ -22,9 +20,7 @@ pub async fn refresh_weather_feed(context: AppContext, source: FeedSource) -> an
     };
     let body = source.fetch_text_from(url).await?;
     let now = context.clock.now();
-    let span = tracing::Span::current();
-    let readings = spawn_blocking(move || {
-        let _guard = span.enter();
+    let readings = spawn_parser(move || {
         let source_readings = match format {
             FeedFormat::Json => json::parse_readings(&body)?,
             FeedFormat::External => open_meteo::parse_readings(&body, &locations)?,
@@ -35,7 +31,7 @@ pub async fn refresh_weather_feed(context: AppContext, source: FeedSource) -> an
                 .map(|reading| validate_reading(reading, &locations, now)),
         )
     })
-    .await??;
+    .await?;
 
     let mut transaction = context.pool.begin().await?;
     for reading in &readings {

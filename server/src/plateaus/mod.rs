@@ -3,11 +3,11 @@
 mod handlers;
 mod jobs;
 mod model;
-mod readings;
 mod repository;
 mod rules;
 mod snapshots;
 mod sources;
+mod validation;
 mod warnings;
 
 use std::time::Duration;

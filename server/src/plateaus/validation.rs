@@ -6,7 +6,7 @@ use anyhow::{Context, ensure};
 use chrono::{DateTime, Utc};
 
 use super::model::{ForecastDay, Location, WeatherReading};
-use crate::clock::{MAX_CLOCK_SKEW, to_local_date};
+use crate::{clock::to_local_date, feeds::reject_future_timestamp};
 
 const TEMPERATURE_RANGE_C: RangeInclusive<f64> = -60.0..=60.0;
 const WIND_RANGE_KMH: RangeInclusive<f64> = 0.0..=400.0;
@@ -26,11 +26,7 @@ pub fn validate_reading(
         .iter()
         .find(|location| location.id.eq_ignore_ascii_case(&source.location_id))
         .with_context(|| format!("unknown location id {:?}", source.location_id))?;
-    ensure!(
-        source.measured_at <= now + MAX_CLOCK_SKEW,
-        "{id}: timestamp {} is in the future",
-        source.measured_at
-    );
+    reject_future_timestamp(id, source.measured_at, now)?;
     ensure!(
         TEMPERATURE_RANGE_C.contains(&source.temp_c),
         "{id}: temperature must be in {TEMPERATURE_RANGE_C:?} °C, got {:?}",

@@ -1,21 +1,21 @@
 use chrono::TimeDelta;
 
-use super::{readings::validate_reading, repository, sources};
+use super::{repository, sources, validation::validate_reading};
 use crate::{
     context::AppContext,
-    feeds::{FeedFormat, FeedSource, collect_valid_items},
+    feeds::{FeedFormat, FeedSource, collect_valid_items, spawn_parser},
 };
 
 const READING_RETENTION: TimeDelta = TimeDelta::days(35);
 
 pub async fn refresh_traffic_feed(context: AppContext, source: FeedSource) -> anyhow::Result<()> {
     let body = source.fetch_text().await?;
-    let source_readings = match source.config.format {
-        FeedFormat::Json => sources::json::parse_readings(&body)?,
-        FeedFormat::External => {
-            sources::datex::parse_readings(&body, &context.config.traffic_feed_location_ids)?
-        }
-    };
+    let mappings = context.config.traffic_feed_location_ids.clone();
+    let source_readings = spawn_parser(move || match source.config.format {
+        FeedFormat::Json => sources::json::parse_readings(&body),
+        FeedFormat::External => sources::datex::parse_readings(&body, &mappings),
+    })
+    .await?;
     let catalogue = repository::load_catalogue(&context.pool).await?;
     let now = context.clock.now();
     let readings = collect_valid_items(

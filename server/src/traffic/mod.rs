@@ -3,11 +3,11 @@
 mod handlers;
 mod jobs;
 mod model;
-mod readings;
 mod repository;
 pub mod rules;
 mod snapshots;
 mod sources;
+mod validation;
 
 use std::time::Duration;
 

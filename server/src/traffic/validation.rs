@@ -1,6 +1,6 @@
 //! Validates and normalises source readings, once for all formats.
 
-use anyhow::{Context, ensure};
+use anyhow::Context;
 use chrono::{DateTime, Utc};
 
 use super::{
@@ -8,7 +8,7 @@ use super::{
     rules::classify_congestion,
     sources::SourceReading,
 };
-use crate::clock::MAX_CLOCK_SKEW;
+use crate::feeds::reject_future_timestamp;
 
 const MAX_SPEED_METRES_PER_SECOND: f64 = 200.0 / 3.6;
 const MAX_DURATION_SECONDS: f64 = 6.0 * 3600.0;
@@ -22,12 +22,7 @@ pub fn validate_reading(
         .iter()
         .find(|route| route.id.eq_ignore_ascii_case(&source.route_id))
         .with_context(|| format!("unknown route id {:?}", source.route_id))?;
-    ensure!(
-        source.measured_at <= now + MAX_CLOCK_SKEW,
-        "{}: timestamp {} is in the future",
-        route.id,
-        source.measured_at
-    );
+    reject_future_timestamp(&route.id, source.measured_at, now)?;
     let current_seconds = validate_duration(source.current_seconds, route).with_context(|| {
         format!(
             "{}: impossible travel time of {} s",

@@ -23,7 +23,7 @@ async fn spawn_in_outage(pool: PgPool) -> (TestServer, DatabaseProxy) {
     (server, proxy)
 }
 
-async fn send_write(server: &TestServer) -> Response {
+pub async fn send_write(server: &TestServer) -> Response {
     server
         .build_request(Method::POST, "/devices")
         .json(&json!({ "platform": "ios" }))

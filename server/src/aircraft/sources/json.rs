@@ -3,18 +3,18 @@ use serde::Deserialize;
 use super::SourceObservation;
 use crate::{
     aircraft::model::Aircraft,
-    feeds::{FeedNumber, FeedText, FeedTime, parse_json_items},
+    feeds::{FeedDegrees, FeedNumber, FeedText, FeedTime, Optional, parse_json_items},
 };
 
 #[derive(Deserialize)]
 #[serde(rename_all = "camelCase")]
 struct JsonAircraft {
     icao24: FeedText,
-    callsign: Option<FeedText>,
-    lat: FeedNumber,
-    lng: FeedNumber,
+    callsign: Optional<FeedText>,
+    lat: FeedDegrees,
+    lng: FeedDegrees,
     altitude_m: FeedNumber,
-    heading_deg: Option<FeedNumber>,
+    heading_deg: Optional<FeedNumber>,
     seen_at: FeedTime,
 }
 
@@ -25,11 +25,11 @@ pub fn parse_observation(body: &str) -> anyhow::Result<SourceObservation> {
         .filter(|item| item.altitude_m.0 > 0.0)
         .map(|item| Aircraft {
             icao24: item.icao24.0,
-            callsign: item.callsign.map(|text| text.0),
+            callsign: item.callsign.into_text(),
             lat: item.lat.0,
             lng: item.lng.0,
             altitude_m: item.altitude_m.0,
-            heading_deg: item.heading_deg.map(|degrees| degrees.0),
+            heading_deg: item.heading_deg.into_f64(),
             seen_at: item.seen_at.0,
         });
     Ok(SourceObservation {

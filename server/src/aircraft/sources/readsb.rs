@@ -8,7 +8,7 @@ use serde_json::Value;
 use super::SourceObservation;
 use crate::{
     aircraft::model::Aircraft,
-    feeds::{FeedNumber, FeedText, collect_valid_items},
+    feeds::{FeedNumber, FeedText, Optional, collect_valid_items},
 };
 
 const METRES_PER_FOOT: f64 = 0.3048;
@@ -24,14 +24,14 @@ struct Document {
 #[derive(Deserialize)]
 struct Entry {
     hex: FeedText,
-    flight: Option<FeedText>,
+    flight: Optional<FeedText>,
     lat: Option<FeedNumber>,
     lon: Option<FeedNumber>,
     alt_baro: Option<BarometricAltitude>,
     /// Feet.
     alt_geom: Option<FeedNumber>,
-    track: Option<FeedNumber>,
-    true_heading: Option<FeedNumber>,
+    track: Optional<FeedNumber>,
+    true_heading: Optional<FeedNumber>,
     /// The position's age in seconds.
     seen_pos: Option<FeedNumber>,
 }
@@ -76,11 +76,11 @@ fn convert_entry(entry: Entry, now_seconds: f64) -> anyhow::Result<Option<Aircra
     let age_seconds = entry.seen_pos.map_or(0.0, |seconds| seconds.0);
     Ok(Some(Aircraft {
         icao24: entry.hex.0,
-        callsign: entry.flight.map(|text| text.0),
+        callsign: entry.flight.into_text(),
         lat: lat.0,
         lng: lon.0,
         altitude_m: altitude_feet.0 * METRES_PER_FOOT,
-        heading_deg: entry.track.or(entry.true_heading).map(|degrees| degrees.0),
+        heading_deg: entry.track.into_f64().or(entry.true_heading.into_f64()),
         seen_at: convert_unix_time(now_seconds - age_seconds)?,
     }))
 }

@@ -25,10 +25,7 @@ pub async fn replace_settings(
     let known_ids = repository::load_known_ids(&context.pool).await?;
     validation::validate_settings(&settings.0, &known_ids)?;
 
-    let mut transaction = context.pool.begin().await?;
-    if !repository::lock_device(&mut transaction, device.id).await? {
-        return Err(ApiError::Unauthorized);
-    }
+    let mut transaction = device.begin_locked(&context.pool).await?;
     repository::save_settings(
         &mut transaction,
         device.id,

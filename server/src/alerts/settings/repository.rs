@@ -33,17 +33,6 @@ pub async fn load_known_ids(pool: &PgPool) -> sqlx::Result<KnownIds> {
     .await
 }
 
-/// Serialises the device's updates and its deletion. Returns false when it has been deleted.
-pub async fn lock_device(connection: &mut PgConnection, device_id: Uuid) -> sqlx::Result<bool> {
-    let row = sqlx::query!(
-        "SELECT id FROM devices WHERE id = $1 FOR NO KEY UPDATE",
-        device_id
-    )
-    .fetch_optional(connection)
-    .await?;
-    Ok(row.is_some())
-}
-
 pub async fn save_settings(
     transaction: &mut PgTransaction<'_>,
     device_id: Uuid,

@@ -2,16 +2,16 @@ use serde::Deserialize;
 
 use crate::{
     cameras::model::CameraSource,
-    feeds::{FeedText, parse_json_items},
+    feeds::{FeedText, Optional, parse_json_items},
 };
 
 #[derive(Deserialize)]
 #[serde(rename_all = "camelCase")]
 struct JsonCamera {
     id: FeedText,
-    stream_url: Option<FeedText>,
-    thumbnail_url: Option<FeedText>,
-    page_url: Option<FeedText>,
+    stream_url: Optional<FeedText>,
+    thumbnail_url: Optional<FeedText>,
+    page_url: Optional<FeedText>,
 }
 
 pub fn parse_sources(body: &str) -> anyhow::Result<Vec<CameraSource>> {
@@ -19,13 +19,9 @@ pub fn parse_sources(body: &str) -> anyhow::Result<Vec<CameraSource>> {
         .into_iter()
         .map(|item: JsonCamera| CameraSource {
             camera_id: item.id.0,
-            stream_url: discard_empty_text(item.stream_url),
-            thumbnail_url: discard_empty_text(item.thumbnail_url),
-            page_url: discard_empty_text(item.page_url),
+            stream_url: item.stream_url.into_text(),
+            thumbnail_url: item.thumbnail_url.into_text(),
+            page_url: item.page_url.into_text(),
         });
     Ok(sources.collect())
-}
-
-fn discard_empty_text(value: Option<FeedText>) -> Option<String> {
-    value.map(|text| text.0).filter(|text| !text.is_empty())
 }

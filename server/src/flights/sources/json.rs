@@ -4,7 +4,10 @@ use serde::Deserialize;
 
 use super::SourceFlight;
 use crate::{
-    feeds::{FeedText, FeedTime, Keyword, collect_valid_items, parse_json_items, parse_timestamp},
+    feeds::{
+        FeedText, FeedTime, Keyword, Optional, collect_valid_items, parse_json_items,
+        parse_timestamp,
+    },
     flights::model::{FlightDirection, FlightStatus},
 };
 
@@ -19,8 +22,8 @@ struct JsonFlight {
     scheduled: FeedTime,
     actual: Option<FeedText>,
     status: Keyword<FlightStatus>,
-    gate: Option<FeedText>,
-    belt: Option<FeedText>,
+    gate: Optional<FeedText>,
+    belt: Optional<FeedText>,
 }
 
 pub fn parse_flights(body: &str) -> anyhow::Result<Vec<SourceFlight>> {
@@ -36,8 +39,8 @@ fn convert_flight(item: JsonFlight) -> anyhow::Result<SourceFlight> {
         scheduled: item.scheduled.0,
         actual: parse_optional_timestamp(&actual_text).context("actual")?,
         status: item.status.0,
-        gate: item.gate.map(|text| text.0),
-        belt: item.belt.map(|text| text.0),
+        gate: item.gate.into_text(),
+        belt: item.belt.into_text(),
     })
 }
 

@@ -16,6 +16,7 @@ use super::{
 };
 use crate::{
     context::AppContext,
+    devices::AuthenticatedDevice,
     error::{ApiError, ErrorCode},
     geometry::Position,
     snapshots::{Topic, notify_change},
@@ -30,11 +31,13 @@ pub enum ReportOutcome {
 
 pub async fn submit_report(
     context: &AppContext,
-    device_id: Uuid,
+    device: &AuthenticatedDevice,
     report: &AccidentReport,
 ) -> Result<ReportOutcome, ApiError> {
-    let mut transaction = incident_repository::begin_locked(&context.pool).await?;
-    let outcome = store_report(&mut transaction, device_id, report, context.clock.now()).await?;
+    // The device is locked first, so that waiting for it does not block other devices' reports.
+    let mut transaction = device.begin_locked(&context.pool).await?;
+    incident_repository::lock_incidents(&mut transaction).await?;
+    let outcome = store_report(&mut transaction, device.id, report, context.clock.now()).await?;
     transaction.commit().await?;
     Ok(outcome)
 }
@@ -54,9 +57,6 @@ async fn store_report(
     report: &AccidentReport,
     now: DateTime<Utc>,
 ) -> Result<ReportOutcome, ApiError> {
-    if !repository::lock_device(connection, device_id).await? {
-        return Err(ApiError::Unauthorized);
-    }
     if let Some(id) = repository::find_incident_id(connection, device_id, report.id).await? {
         let incident = incident_repository::load_incident(connection, id, now).await?;
         return Ok(ReportOutcome::Duplicate(incident));

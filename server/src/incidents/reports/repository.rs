@@ -4,17 +4,6 @@ use uuid::Uuid;
 
 use crate::geometry::Position;
 
-/// Blocks the device's deletion until the transaction ends. Returns false if it is already deleted.
-pub async fn lock_device(connection: &mut PgConnection, device_id: Uuid) -> sqlx::Result<bool> {
-    let id = sqlx::query_scalar!(
-        "SELECT id FROM devices WHERE id = $1 FOR KEY SHARE",
-        device_id
-    )
-    .fetch_optional(connection)
-    .await?;
-    Ok(id.is_some())
-}
-
 pub async fn find_incident_id(
     connection: &mut PgConnection,
     device_id: Uuid,

@@ -10,6 +10,7 @@ use crate::{
         datex::{
             find_descendant, find_text, find_timestamp, get_type_name, has_name, parse_publication,
         },
+        parse_degrees,
     },
     geometry::Position,
     incidents::model::{FeedIncident, IncidentType},
@@ -40,8 +41,8 @@ pub fn parse_incidents(body: &str, now: DateTime<Utc>) -> anyhow::Result<Vec<Fee
 
 /// Returns `None` for a record of another type, without a position, or not in effect at `now`.
 fn parse_record(record: Node, now: DateTime<Utc>) -> anyhow::Result<Option<FeedIncident>> {
-    let (Some(incident_type), Some(position)) = (classify_record(record), find_position(record))
-    else {
+    let coordinates = find_descendant(record, &POSITION_NAMES);
+    let (Some(incident_type), Some(coordinates)) = (classify_record(record), coordinates) else {
         return Ok(None);
     };
     let starts_at = find_timestamp(record, "overallStartTime")
@@ -58,7 +59,7 @@ fn parse_record(record: Node, now: DateTime<Utc>) -> anyhow::Result<Option<FeedI
     Ok(Some(FeedIncident {
         feed_id: feed_id.to_owned(),
         incident_type,
-        position,
+        position: parse_position(coordinates)?,
         reported_at: starts_at,
     }))
 }
@@ -73,11 +74,13 @@ fn classify_record(record: Node) -> Option<IncidentType> {
     }
 }
 
-fn find_position(record: Node) -> Option<Position> {
-    let coordinates = find_descendant(record, &POSITION_NAMES)?;
-    Some(Position {
-        lat: find_text(coordinates, "latitude")?.parse().ok()?,
-        lng: find_text(coordinates, "longitude")?.parse().ok()?,
+fn parse_position(coordinates: Node) -> anyhow::Result<Position> {
+    let parse_coordinate = |name: &'static str| {
+        parse_degrees(find_text(coordinates, name).unwrap_or_default()).context(name)
+    };
+    Ok(Position {
+        lat: parse_coordinate("latitude")?,
+        lng: parse_coordinate("longitude")?,
     })
 }
 
@@ -133,6 +136,13 @@ mod tests {
     #[test]
     fn skips_a_record_after_its_end() {
         assert!(!is_listed_at("closure", "19:01"));
+    }
+
+    #[test]
+    fn reads_a_coordinate_with_a_decimal_comma() {
+        let incidents = parse_at(&SITUATIONS.replace("41.0117", "41,0117"), "17:42").unwrap();
+
+        assert_eq!(incidents[0].position.lat, 41.0117);
     }
 
     #[test]

@@ -1,7 +1,7 @@
 use serde::Deserialize;
 
 use crate::{
-    feeds::{FeedNumber, FeedText, FeedTime, Keyword, parse_json_items},
+    feeds::{FeedDegrees, FeedText, FeedTime, Keyword, parse_json_items},
     geometry::Position,
     incidents::model::{FeedIncident, IncidentType},
 };
@@ -12,8 +12,8 @@ struct JsonIncident {
     id: FeedText,
     #[serde(rename = "type")]
     incident_type: Keyword<IncidentType>,
-    lat: FeedNumber,
-    lng: FeedNumber,
+    lat: FeedDegrees,
+    lng: FeedDegrees,
     reported_at: FeedTime,
 }
 

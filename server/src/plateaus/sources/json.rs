@@ -1,10 +1,12 @@
 use anyhow::Context;
-use chrono::NaiveDate;
-use serde::{Deserialize, Deserializer, de::DeserializeOwned};
+use serde::Deserialize;
 use serde_json::Value;
 
 use crate::{
-    feeds::{FeedNumber, FeedText, FeedTime, Keyword, collect_valid_items, parse_json_items},
+    feeds::{
+        FeedDate, FeedNumber, FeedText, FeedTime, Keyword, Optional, collect_valid_items,
+        parse_json_items,
+    },
     plateaus::model::{ForecastDay, WeatherCondition, WeatherReading},
 };
 
@@ -25,30 +27,10 @@ struct JsonReading {
 #[derive(Deserialize)]
 #[serde(rename_all = "camelCase")]
 struct JsonForecastDay {
-    date: NaiveDate,
+    date: FeedDate,
     min_c: Optional<FeedNumber>,
     max_c: Optional<FeedNumber>,
     condition: Optional<Keyword<WeatherCondition>>,
-}
-
-/// Like `Option<T>`, but an invalid value is logged and read as `None`, which keeps its item.
-struct Optional<T>(Option<T>);
-
-impl<'de, T: DeserializeOwned> Deserialize<'de> for Optional<T> {
-    fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
-        let value = Option::<Value>::deserialize(deserializer)?;
-        Ok(Self(value.and_then(|value| {
-            T::deserialize(value)
-                .inspect_err(|error| tracing::debug!("ignored an invalid weather value: {error}"))
-                .ok()
-        })))
-    }
-}
-
-impl Optional<FeedNumber> {
-    fn into_f64(self) -> Option<f64> {
-        self.0.map(|number| number.0)
-    }
 }
 
 pub fn parse_readings(body: &str) -> anyhow::Result<Vec<WeatherReading>> {
@@ -76,7 +58,7 @@ fn convert_reading(item: JsonReading) -> WeatherReading {
 fn parse_day(value: Value) -> anyhow::Result<ForecastDay> {
     let day: JsonForecastDay = serde_path_to_error::deserialize(value).context("forecast day")?;
     Ok(ForecastDay {
-        date: day.date,
+        date: day.date.0,
         min_c: day.min_c.into_f64(),
         max_c: day.max_c.into_f64(),
         condition: day.condition.0.map(|keyword| keyword.0),

@@ -6,7 +6,7 @@ use serde_json::Value;
 use super::{json, open_meteo};
 use crate::{
     feeds::parse_timestamp,
-    plateaus::{model::Location, readings::validate_reading, rules::compute_warnings},
+    plateaus::{model::Location, rules::compute_warnings, validation::validate_reading},
 };
 
 const FIXTURES: &[&str] = &[

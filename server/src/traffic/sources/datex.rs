@@ -73,10 +73,11 @@ fn parse_duration(basic_data: Node, name: &str) -> anyhow::Result<f64> {
     let element = find_child(basic_data, name).with_context(|| format!("{name} is missing"))?;
     let data_error =
         find_child(element, "dataError").or_else(|| find_child(basic_data, "dataError"));
+    let error_flag = data_error.and_then(|node| node.text()).unwrap_or_default();
     ensure!(
-        !matches!(
-            data_error.and_then(|node| node.text()).map(str::trim),
-            Some("true" | "1")
+        matches!(
+            error_flag.trim().to_lowercase().as_str(),
+            "" | "false" | "0"
         ),
         "{name} has dataError"
     );
@@ -113,6 +114,13 @@ mod tests {
     #[test]
     fn skips_a_record_with_a_data_error() {
         assert_eq!(parse_readings(VERSION_2, &[]).unwrap().len(), 1);
+    }
+
+    #[test]
+    fn reads_a_data_error_in_any_letter_case() {
+        let body = VERSION_2.replace(">true<", ">True<");
+
+        assert_eq!(parse_readings(&body, &[]).unwrap().len(), 1);
     }
 
     #[test]

@@ -2,7 +2,7 @@ use serde::Deserialize;
 
 use super::SourceReading;
 use crate::{
-    feeds::{FeedNumber, FeedText, FeedTime, Keyword, parse_json_items},
+    feeds::{FeedNumber, FeedText, FeedTime, Keyword, Optional, parse_json_items},
     traffic::{CongestionLevel, Segment},
 };
 
@@ -12,15 +12,15 @@ struct JsonReading {
     id: FeedText,
     current_min: FeedNumber,
     updated_at: FeedTime,
-    normal_min: Option<FeedNumber>,
-    segments: Option<Vec<JsonSegment>>,
+    normal_min: Optional<FeedNumber>,
+    segments: Optional<Vec<Optional<JsonSegment>>>,
 }
 
 #[derive(Deserialize)]
 #[serde(rename_all = "camelCase")]
 struct JsonSegment {
-    start_index: usize,
-    end_index: usize,
+    start_index: FeedNumber,
+    end_index: FeedNumber,
     level: Keyword<CongestionLevel>,
 }
 
@@ -32,16 +32,26 @@ pub fn parse_readings(body: &str) -> anyhow::Result<Vec<SourceReading>> {
 }
 
 fn convert_reading(item: JsonReading) -> SourceReading {
-    let segments = item.segments.into_iter().flatten().map(|segment| Segment {
-        start_index: segment.start_index,
-        end_index: segment.end_index,
-        level: segment.level.0,
-    });
+    let segments = item.segments.0.unwrap_or_default().into_iter();
     SourceReading {
         route_id: item.id.0,
         measured_at: item.updated_at.0,
         current_seconds: item.current_min.0 * 60.0,
-        normal_seconds: item.normal_min.map(|minutes| minutes.0 * 60.0),
-        segments: segments.collect(),
+        normal_seconds: item.normal_min.into_f64().map(|minutes| minutes * 60.0),
+        segments: segments
+            .filter_map(|segment| convert_segment(segment.0?))
+            .collect(),
     }
+}
+
+fn convert_segment(segment: JsonSegment) -> Option<Segment> {
+    Some(Segment {
+        start_index: convert_to_index(segment.start_index)?,
+        end_index: convert_to_index(segment.end_index)?,
+        level: segment.level.0,
+    })
+}
+
+fn convert_to_index(FeedNumber(number): FeedNumber) -> Option<usize> {
+    (number >= 0.0 && number.fract() == 0.0).then_some(number as usize)
 }

@@ -1,5 +1,6 @@
 mod duty_day;
 mod formats;
+mod incomplete_reads;
 mod replacement;
 
 use serde_json::{Value, json};

@@ -2,10 +2,11 @@
 
 use std::{cmp::Reverse, collections::HashMap, ops::Range};
 
-use chrono::{DateTime, Datelike, NaiveDate, NaiveTime, TimeDelta, Utc};
+use chrono::{DateTime, NaiveDate, NaiveTime, TimeDelta, Utc};
 
 use crate::{
     clock::from_local_time,
+    feeds::parse_date,
     pharmacies::duty_day::{to_duty_date, to_duty_interval},
 };
 
@@ -26,9 +27,7 @@ pub fn parse_interval(text: &str) -> Option<Interval> {
 }
 
 fn parse_local_time(date_text: &str, time_text: &str) -> Option<DateTime<Utc>> {
-    let date = NaiveDate::parse_from_str(date_text, "%d.%m.%Y")
-        .ok()
-        .filter(|date| date.year() >= 2000)?;
+    let date = parse_date(date_text)?;
     from_local_time(match time_text {
         "24:00" => date.succ_opt()?.and_time(NaiveTime::MIN),
         _ => date.and_time(time_text.replace('.', ":").parse().ok()?),
