@@ -4,6 +4,7 @@ mod json_body;
 mod openapi;
 mod rate_limit;
 mod request_span;
+mod request_timeout;
 
 use actix_cors::Cors;
 use actix_web::{
@@ -60,6 +61,7 @@ fn configure_endpoints(config: &mut ServiceConfig) {
     // The empty prefix matches every path, so this scope is registered last.
     config.service(
         traced_scope
+            .wrap(from_fn(request_timeout::limit_duration))
             .wrap(from_fn(rate_limit::limit_writes))
             .wrap(TracingLogger::<request_span::RequestSpan>::new()),
     );

@@ -14,7 +14,7 @@ use actix_web::{
     web::Data,
 };
 use governor::{DefaultKeyedRateLimiter, Quota, RateLimiter, clock::Clock};
-use ipnet::IpNet;
+use ipnet::{IpNet, Ipv6Net};
 
 use crate::{
     config::Config,
@@ -48,7 +48,7 @@ impl WriteRateLimiter {
             self.limiter.retain_recent();
         }
         self.limiter
-            .check_key(&address)
+            .check_key(&to_client_key(address))
             .map_err(|rejection| ApiError::RateLimited {
                 code: ErrorCode::RateLimited,
                 retry_after_seconds: rejection
@@ -76,6 +76,14 @@ impl WriteRateLimiter {
             address = hop;
         }
         Some(address)
+    }
+}
+
+/// An IPv6 client controls a whole /64 prefix.
+fn to_client_key(address: IpAddr) -> IpAddr {
+    match address.to_canonical() {
+        IpAddr::V6(address) => Ipv6Net::new_assert(address, 64).network().into(),
+        address => address,
     }
 }
 

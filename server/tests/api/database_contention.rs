@@ -67,3 +67,16 @@ async fn runs_a_job_while_requests_hold_every_connection(pool: PgPool) {
 
     assert!(is_acquired);
 }
+
+#[sqlx::test]
+async fn answers_503_when_a_query_never_returns(pool: PgPool) {
+    // Unlike the server's own pool, `pool` has no lock timeout.
+    let server = TestServer::spawn(pool.clone()).await;
+    let mut transaction = pool.begin().await.unwrap();
+    sqlx::query("LOCK TABLE devices")
+        .execute(&mut *transaction)
+        .await
+        .unwrap();
+
+    assert_problem(send_write(&server).await, 503, "service_unavailable").await;
+}

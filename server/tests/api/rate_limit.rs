@@ -50,3 +50,12 @@ async fn limits_by_the_address_that_a_trusted_proxy_appended(pool: PgPool) {
         201
     );
 }
+
+#[sqlx::test]
+async fn counts_an_ipv6_prefix_as_one_client(pool: PgPool) {
+    let server =
+        TestServer::spawn_with(pool, &[ONE_WRITE_PER_MINUTE, "--trusted-proxies=127.0.0.1"]).await;
+    send_write(&server, "2001:db8::1").await;
+
+    assert_eq!(send_write(&server, "2001:db8::2").await.status(), 429);
+}
