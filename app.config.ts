@@ -35,6 +35,12 @@ const config: ExpoConfig = {
       foregroundImage: './assets/images/icon-foreground.png',
       backgroundColor: BRAND_COLOR,
     },
+    // Expo's template declares these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
   },
   extra: { hasGoogleMapsApiKey: Boolean(googleMapsApiKey), carModes },
@@ -59,7 +65,14 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-notifications', { color: BRAND_COLOR, defaultChannel: 'alerts' }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/images/notification-icon.png',
+        color: BRAND_COLOR,
+        defaultChannel: 'alerts',
+      },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
     './plugins/siri-shortcuts',
     ['./plugins/android-shortcuts', { applicationId: APPLICATION_ID }],

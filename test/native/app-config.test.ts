@@ -30,3 +30,16 @@ it('explains the location permission in Turkish', () => {
     'nöbetçi eczaneyi',
   );
 });
+
+it('gives Android pushes a monochrome icon', () => {
+  expect(readManifest()).toMatch(
+    /firebase\.messaging\.default_notification_icon" android:resource="@drawable\/notification_icon"/,
+  );
+});
+
+it.each(['READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'WRITE_EXTERNAL_STORAGE'])(
+  'removes the unused permission %s',
+  (permission) => {
+    expect(readManifest()).toMatch(new RegExp(`${permission}"[^>]* tools:node="remove"`));
+  },
+);

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { runTool } from './run-tool';
 
 const OUTPUT_DIRECTORY = 'build/bundles';
+const APP_FONT_NAMES = ['Inter_400Regular', 'Inter_600SemiBold', 'Inter_700Bold', 'Ionicons'];
 
 function readSourcePaths(platform) {
   const directory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
@@ -30,6 +31,16 @@ describe('production export', () => {
       ).toEqual([]);
     },
   );
+
+  it.each([
+    ['ios', APP_FONT_NAMES],
+    // expo-router always imports this font on Android, for its native tabs.
+    ['android', [...APP_FONT_NAMES, 'MaterialSymbols_400Regular']],
+  ])('bundles no other font weight or icon set for %s', (platform, expectedNames) => {
+    const fontPaths = readSourcePaths(platform).filter((sourcePath) => sourcePath.endsWith('.ttf'));
+
+    expect(fontPaths.map((fontPath) => path.parse(fontPath).name).sort()).toEqual(expectedNames);
+  });
 });
 
 it('refuses a production build without the server address', () => {
