@@ -1,13 +1,11 @@
 import isDeepEqual from 'fast-deep-equal';
-import { memo, useEffect, useState } from 'react';
-import { Marker, Polyline } from 'react-native-maps';
+import { memo, useEffect, useRef } from 'react';
+import { type MapMarker as NativeMarker, Marker, Polyline } from 'react-native-maps';
 
 import { MapMarkerView } from '@/components/map-marker-view';
 
 import type { MapLine, MapMarker } from '../map-view';
-
-/** Long enough for Android to lay out a marker's view and capture it as a bitmap. */
-const MARKER_CAPTURE_MS = 500;
+import { scheduleViewCommand } from './schedule-view-command';
 
 interface LineProps {
   line: MapLine;
@@ -35,19 +33,18 @@ interface MarkerProps {
 }
 
 export const PhoneMapMarker = memo(function PhoneMapMarker({ marker, onPress }: MarkerProps) {
-  const [capturedMarker, setCapturedMarker] = useState<MapMarker>();
+  const markerRef = useRef<NativeMarker>(null);
 
-  useEffect(() => {
-    const timer = setTimeout(() => setCapturedMarker(marker), MARKER_CAPTURE_MS);
-    return () => clearTimeout(timer);
-  }, [marker]);
+  // Android shows a bitmap of the view. `tracksViewChanges` misses a change of text or colour.
+  useEffect(() => scheduleViewCommand(() => markerRef.current?.redraw()), [marker]);
 
   return (
     <Marker
+      ref={markerRef}
       accessibilityLabel={marker.accessibilityLabel}
       coordinate={{ latitude: marker.position.lat, longitude: marker.position.lng }}
       anchor={{ x: 0.5, y: 0.5 }}
-      tracksViewChanges={capturedMarker !== marker}
+      tracksViewChanges={false}
       stopPropagation
       onPress={() => onPress?.(marker.id)}
     >

@@ -1,17 +1,18 @@
 import Constants from 'expo-constants';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Fragment, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { type MapPressEvent, type Region } from 'react-native-maps';
+import { SafeAreaListener } from 'react-native-safe-area-context';
 
 import { MessageState } from '@/components/message-state';
 import { type Bounds, getMetresPerLongitudeDegree } from '@/lib/geometry';
 import { useTheme } from '@/theme';
 
 import type { MapViewProps } from '../map-view';
+import { limitPadding, NO_PADDING, subtractPadding } from './map-padding';
 import { PhoneMapLine, PhoneMapMarker } from './phone-map-overlays';
-
-const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
+import { scheduleViewCommand } from './schedule-view-command';
 
 function convertToRegion({ south, west, north, east }: Bounds): Region {
   return {
@@ -23,9 +24,22 @@ function convertToRegion({ south, west, north, east }: Bounds): Region {
 }
 
 export function PhoneMapView(props: MapViewProps) {
+  return Platform.OS === 'android' ? <GoogleMap {...props} /> : <AppleMap {...props} />;
+}
+
+/** UIKit adds the map's own safe area to `mapPadding`, and `padding` already includes it. */
+function AppleMap({ padding, ...props }: MapViewProps) {
+  const [insets, setInsets] = useState(NO_PADDING);
+  return (
+    <SafeAreaListener style={StyleSheet.absoluteFill} onChange={(area) => setInsets(area.insets)}>
+      <NativeMap {...props} padding={subtractPadding(padding, insets)} />
+    </SafeAreaListener>
+  );
+}
+
+function GoogleMap(props: MapViewProps) {
   const { t } = useTranslation();
   const theme = useTheme();
-  if (Platform.OS !== 'android') return <NativeMap {...props} />;
 
   // Google Maps crashes the app when the build has no API key.
   if (Constants.expoConfig?.extra?.hasGoogleMapsApiKey !== true) {
@@ -53,9 +67,11 @@ function NativeMap({
 }: MapViewProps) {
   const theme = useTheme();
   const mapRef = useRef<MapView>(null);
-  const [width, setWidth] = useState(0);
-  const [isLoaded, setIsLoaded] = useState(false);
-  const isReady = isLoaded && width > 0;
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  // Android loads the map again on each return to its screen, and restores every line with its
+  // first colour and points. `loadCount` is the overlays' key, which replaces those lines.
+  const [loadCount, setLoadCount] = useState(0);
+  const isReady = loadCount > 0 && width > 0;
 
   const fitBounds = useEffectEvent(({ south, west, north, east }: Bounds) => {
     const corners = [
@@ -67,7 +83,7 @@ function NativeMap({
   });
 
   useEffect(() => {
-    if (isReady) fitBounds(focus);
+    if (isReady) return scheduleViewCommand(() => fitBounds(focus));
   }, [focus, isReady]);
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
@@ -76,10 +92,10 @@ function NativeMap({
   }
 
   function handleRegionChange({ latitude, longitudeDelta }: Region): void {
+    if (!isReady) return;
     // The region excludes `mapPadding`.
     const regionWidth = width - padding.left - padding.right;
-    if (isReady)
-      onScaleChange?.((longitudeDelta * getMetresPerLongitudeDegree(latitude)) / regionWidth);
+    onScaleChange?.((longitudeDelta * getMetresPerLongitudeDegree(latitude)) / regionWidth);
   }
 
   return (
@@ -88,7 +104,7 @@ function NativeMap({
       accessibilityLabel={accessibilityLabel}
       style={StyleSheet.absoluteFill}
       initialRegion={convertToRegion(focus)}
-      mapPadding={isReady ? padding : undefined}
+      mapPadding={isReady ? limitPadding(padding, height) : undefined}
       mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
       userInterfaceStyle={theme.name}
       scrollEnabled={!isStatic}
@@ -98,17 +114,21 @@ function NativeMap({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       showsPointsOfInterests={false}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      onMapReady={() => setIsLoaded(true)}
+      // Google Maps would report a tap on a place's label to `onPoiClick` instead of `onPress`.
+      poiClickEnabled={false}
+      onLayout={(event) => setSize(event.nativeEvent.layout)}
+      onMapReady={() => setLoadCount((count) => count + 1)}
       onPress={handlePress}
       onRegionChangeComplete={handleRegionChange}
     >
-      {lines?.map((line) => (
-        <PhoneMapLine key={line.id} line={line} onPress={onLinePress} />
-      ))}
-      {markers?.map((marker) => (
-        <PhoneMapMarker key={marker.id} marker={marker} onPress={onMarkerPress} />
-      ))}
+      <Fragment key={loadCount}>
+        {lines?.map((line) => (
+          <PhoneMapLine key={line.id} line={line} onPress={onLinePress} />
+        ))}
+        {markers?.map((marker) => (
+          <PhoneMapMarker key={marker.id} marker={marker} onPress={onMarkerPress} />
+        ))}
+      </Fragment>
     </MapView>
   );
 }
