@@ -1,9 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { AppState, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import '@/i18n';
+import { applyLanguage } from '@/i18n';
 import { type Services, ServicesContext } from '@/services';
 import { useAppearanceStore } from '@/stores/appearance';
 import { ThemeContext, themes } from '@/theme';
@@ -19,6 +19,11 @@ export function Providers({ services, children }: ProvidersProps) {
   const theme = themes[preference === 'system' ? systemThemeName : preference];
 
   useEffect(() => services.applySystemTheme(preference), [services, preference]);
+  useEffect(() => {
+    // Android does not restart the app when the phone's language changes.
+    const subscription = AppState.addEventListener('change', applyLanguage);
+    return () => subscription.remove();
+  }, []);
 
   return (
     <ServicesContext value={services}>

@@ -17,6 +17,20 @@ export const QUERY_CACHE_KEY = 'yoroz.query-cache';
 
 const listSchema = v.object({ items: v.array(v.object({})), updatedAt: v.nullable(v.string()) });
 
+function subscribeToNetworkState(setOnline: (isOnline: boolean) => void): () => void {
+  const applyState = (state: NetworkState) => setOnline(state.isConnected !== false);
+  const readState = () => void getNetworkStateAsync().then(applyState, () => setOnline(true));
+  readState();
+  const subscriptions = [
+    addNetworkStateListener(applyState),
+    // Android reports a background app's blocked network as offline, and not its unblocking.
+    AppState.addEventListener('change', (state) => {
+      if (state === 'active') readState();
+    }),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
 export function createQueryClient(): QueryClient {
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (state) =>
@@ -24,12 +38,7 @@ export function createQueryClient(): QueryClient {
     );
     return () => subscription.remove();
   });
-  onlineManager.setEventListener((setOnline) => {
-    const applyState = (state: NetworkState) => setOnline(state.isConnected !== false);
-    getNetworkStateAsync().then(applyState, () => setOnline(true));
-    const subscription = addNetworkStateListener(applyState);
-    return () => subscription.remove();
-  });
+  onlineManager.setEventListener(subscribeToNetworkState);
   // The phone's offline flag can be wrong, so a request is always attempted.
   return new QueryClient({
     defaultOptions: {

@@ -27,6 +27,9 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-useAppearanceStore.subscribe((state, previousState) => {
-  if (state.language !== previousState.language) void i18n.changeLanguage(getLanguage());
-});
+export function applyLanguage(): void {
+  const language = getLanguage();
+  if (language !== i18n.language) void i18n.changeLanguage(language);
+}
+
+useAppearanceStore.subscribe(applyLanguage);

@@ -2,7 +2,46 @@ import * as Location from 'expo-location';
 
 import { phoneLocation } from './phone-location';
 
-jest.mock('expo-location', () => ({ Accuracy: {}, getCurrentPositionAsync: jest.fn() }));
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  getCurrentPositionAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+}));
+
+describe('a permission that the system reports as denied', () => {
+  function setDeniedPermission({ canAskAgain }) {
+    const response = { status: 'denied', granted: false, canAskAgain };
+    jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(response);
+  }
+
+  function answerPrompt(status) {
+    const response = { status, granted: status === 'granted' };
+    jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue(response);
+    return phoneLocation.requestPermission();
+  }
+
+  it('is undetermined after a one-time grant has expired', async () => {
+    await answerPrompt('granted');
+    setDeniedPermission({ canAskAgain: true });
+
+    await expect(phoneLocation.getPermission()).resolves.toBe('undetermined');
+  });
+
+  it('stays denied after the user has refused the prompt', async () => {
+    await answerPrompt('denied');
+    setDeniedPermission({ canAskAgain: true });
+
+    await expect(phoneLocation.getPermission()).resolves.toBe('denied');
+  });
+
+  it('stays denied when the system allows no further prompt', async () => {
+    await answerPrompt('granted');
+    setDeniedPermission({ canAskAgain: false });
+
+    await expect(phoneLocation.getPermission()).resolves.toBe('denied');
+  });
+});
 
 it('returns the coordinates of a fix', async () => {
   jest

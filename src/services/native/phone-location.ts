@@ -13,9 +13,19 @@ function convertLocation({ coords }: Location.LocationObject): Position {
   return { lat: coords.latitude, lng: coords.longitude };
 }
 
+let isDeniedSinceLaunch = false;
+
 export const phoneLocation: LocationService = {
-  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  async getPermission() {
+    const { status, granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+    // Android also reports `denied` after an "Only this time" grant has expired.
+    return !granted && canAskAgain && !isDeniedSinceLaunch ? 'undetermined' : status;
+  },
+  async requestPermission() {
+    const { status, granted } = await Location.requestForegroundPermissionsAsync();
+    isDeniedSinceLaunch = !granted;
+    return status;
+  },
   async getLastKnownPosition() {
     const location = await Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS });
     return location && convertLocation(location);
