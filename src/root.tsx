@@ -2,10 +2,10 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
+import { useEarlyLinkReplay } from '@/features/navigation/use-early-link-replay';
 import { Providers } from '@/providers';
 import type { Services } from '@/services';
-import { hydrateStores } from '@/stores';
-import { loadFonts } from '@/theme/fonts';
+import { loadLaunchResources } from '@/services/load-launch-resources';
 
 const routeContext = require.context('./app');
 
@@ -13,12 +13,10 @@ void SplashScreen.preventAutoHideAsync();
 
 export function Root({ services }: { services: Services }) {
   const [isLoaded, setIsLoaded] = useState(false);
+  useEarlyLinkReplay(isLoaded);
 
   useEffect(() => {
-    // The first frame shows the stored theme and lists. No failure here may prevent the launch.
-    void Promise.allSettled([loadFonts(), hydrateStores(), services.backend.cacheRestoration]).then(
-      () => setIsLoaded(true),
-    );
+    void loadLaunchResources(services.backend).then(() => setIsLoaded(true));
   }, [services]);
 
   useEffect(() => {

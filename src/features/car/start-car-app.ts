@@ -1,8 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 
 import type { CarScreen } from '@/services/car-screen';
-import { hydrateStores } from '@/stores';
-import { loadFonts } from '@/theme/fonts';
+import { loadLaunchResources } from '@/services/load-launch-resources';
 
 import type { CarContext, CarServices } from './car-context';
 import { showMenu } from './lists/show-menu';
@@ -11,7 +10,7 @@ import { createRefreshScheduler } from './refresh-scheduler';
 
 async function showRootTemplate(context: CarContext): Promise<void> {
   // The car can start the app without the phone's root component, which otherwise loads these.
-  await Promise.allSettled([loadFonts(), hydrateStores(), context.backend.cacheRestoration]);
+  await loadLaunchResources(context.backend);
   if (!context.carScreen.isConnected()) return;
 
   if (context.carScreen.mode === 'map') showMap(context);

@@ -81,6 +81,8 @@ function AndroidTabs() {
           fontSize: 10.5,
           lineHeight: 14,
           letterSpacing: -0.1,
+          // At 320 pt the longest label needs some of its tab's padding.
+          marginHorizontal: -4,
         },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
       }}

@@ -60,7 +60,7 @@ export function openPharmacies(context: CarContext): void {
   async function updateOrigin(): Promise<void> {
     if (!canLocate || !(await hasLocationPermission(location))) return;
     origin = await findPosition(location);
-    // Android shows a dialog on the phone for each attempt while location is off.
+    // An open list keeps its order, so a later fix must not remove the warning that it is unsorted.
     canLocate = origin !== null;
   }
 

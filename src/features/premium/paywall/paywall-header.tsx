@@ -16,7 +16,6 @@ export function PaywallHeader() {
         <Image
           source={nightImage}
           contentPosition={{ bottom: '25%' }}
-
           style={StyleSheet.absoluteFill}
         />
         <LinearGradient colors={[applyOpacity(background, 0), background]} style={styles.fade} />
