@@ -12,7 +12,7 @@ const LEAD_TIMES_MS = { listing: 20 * HOUR_MS, estimate: 4 * HOUR_MS, gateOrBelt
 const LISTING_RETENTION_MS = 3 * HOUR_MS;
 
 /** A dated arrival or departure. Times are milliseconds since the epoch. */
-export interface Movement extends Rotation {
+interface Movement extends Rotation {
   direction: Schemas['FlightDirection'];
   scheduled: number;
   actual: number;

@@ -8,7 +8,7 @@ type Condition = Schemas['WeatherCondition'];
 /** The three days after today, each with its temperature change from today. */
 type Outlook = [condition: Condition, changeC: number][];
 
-export interface LocationScenario {
+interface LocationScenario {
   id: string;
   condition: Condition;
   /** Today's lowest and highest temperature. */
