@@ -125,6 +125,17 @@ describe('place picker', () => {
     expect(getLastPlanRequest(server)).toEqual({ origin: PIN_POSITION, destination: KTU_POSITION });
   });
 
+  it('lowers an expanded sheet for a choice on the map', async () => {
+    const handleLabel = 'Listeyi büyüt ya da küçült';
+    await renderPlanner();
+    await pressButton(handleLabel);
+    await pressButton('Yer ara');
+
+    await pressButton('Haritadan seç');
+
+    expect(screen.getByRole('button', { name: handleLabel })).toBeCollapsed();
+  });
+
   it('shows the plan again when a choice on the map is cancelled', async () => {
     await renderPlanner();
     await pressButton('KTÜ');

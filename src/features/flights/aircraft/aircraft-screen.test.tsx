@@ -83,6 +83,16 @@ describe('the list', () => {
     expect(getMap().props.focus.north).toBeGreaterThan(42);
   });
 
+  it('uncovers the map when an aircraft is pressed in the expanded sheet', async () => {
+    await renderAircraft();
+    const handle = screen.getByRole('button', { name: 'Listeyi büyüt ya da küçült' });
+    fireEvent.press(handle);
+
+    fireEvent.press(screen.getByRole('button', { name: /irtifa/ }));
+
+    expect(handle).toBeCollapsed();
+  });
+
   it('reports an empty sky when a live list is empty', async () => {
     await renderAircraft(buildList([]));
 

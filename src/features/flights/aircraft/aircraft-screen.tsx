@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,13 +7,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Separator } from '@/components/card';
 import { FreshnessPill } from '@/components/freshness-pill';
 import { IconButton } from '@/components/icon-button';
-import { MapSheet } from '@/components/map-sheet';
+import { MapSheet, type MapSheetHandle } from '@/components/map-sheet';
 import { QueryContent } from '@/components/query-content';
 import { SectionHeader } from '@/components/section-header';
 import { SkeletonRows } from '@/components/skeleton';
 import { StaleBanner } from '@/components/stale-banner';
 import { computeBounds, translatePosition } from '@/lib/geometry';
-import { spacing } from '@/theme';
+import { spacing, useFontScale } from '@/theme';
 
 import { AircraftCard } from './aircraft-card';
 import { AIRCRAFT_ROW_HEIGHT, AircraftList } from './aircraft-list';
@@ -33,6 +33,8 @@ export function AircraftScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const sheetHeight = useWindowDimensions().height * SHEET_HEIGHT_FRACTION;
+  const cardHeight = SELECTION_CARD_HEIGHT * useFontScale();
+  const sheetRef = useRef<MapSheetHandle>(null);
   const { query, freshness, aircraftList } = useAircraft();
   const [focus, setFocus] = useState(() => computeBounds([INITIAL_CENTRE], INITIAL_RADIUS_M));
   const [coveredHeight, setCoveredHeight] = useState(sheetHeight + insets.bottom);
@@ -47,6 +49,7 @@ export function AircraftScreen() {
 
   function selectFromList(aircraft: NearbyAircraft): void {
     setSelectedId(aircraft.icao24);
+    sheetRef.current?.snapToRestingHeight();
     frameAircraft([aircraft]);
   }
 
@@ -59,12 +62,13 @@ export function AircraftScreen() {
         padding={{
           top: spacing.lg,
           right: spacing.lg,
-          bottom: coveredHeight + (selectedAircraft ? SELECTION_CARD_HEIGHT : 0),
+          bottom: coveredHeight + (selectedAircraft ? cardHeight : 0),
           left: spacing.lg,
         }}
         onSelect={setSelectedId}
       />
       <MapSheet
+        ref={sheetRef}
         restingHeight={sheetHeight}
         // The header already clears the status bar.
         topInset={spacing.sm}

@@ -1,14 +1,16 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFreshness } from '@/api/use-freshness';
-import { MapSheet, type MapSheetProps } from '@/components/map-sheet';
+import { MapSheet, type MapSheetHandle, type MapSheetProps } from '@/components/map-sheet';
 import { MessageState } from '@/components/message-state';
 import { QueryContent } from '@/components/query-content';
 import { TRAFFIC_STALE_AFTER_MS } from '@/features/routes/route-rules';
-import { spacing } from '@/theme';
+import { spacing, useFontScale } from '@/theme';
 
+import { useJourneyStore } from '../journey-store';
 import type { Journey } from '../use-journey';
 import type { PlanResult } from '../use-route-plan';
 import { DirectionsButton } from './directions-button';
@@ -21,7 +23,7 @@ const COLLAPSED_HEIGHT = 92;
 
 type SheetContent = Pick<MapSheetProps, 'header' | 'children' | 'footer'>;
 
-interface PlannerSheetProps extends Omit<MapSheetProps, keyof SheetContent> {
+interface PlannerSheetProps extends Omit<MapSheetProps, keyof SheetContent | 'ref'> {
   journey: Journey;
   query: UseQueryResult<PlanResult>;
 }
@@ -29,7 +31,14 @@ interface PlannerSheetProps extends Omit<MapSheetProps, keyof SheetContent> {
 /** One sheet for every state, so that it keeps its position when its content changes. */
 export function PlannerSheet({ journey, query, ...layout }: PlannerSheetProps) {
   const content = useSheetContent(journey, query);
-  return <MapSheet collapsedHeight={COLLAPSED_HEIGHT} {...layout} {...content} />;
+  // With its footer, the collapsed sheet must stay lower than the resting one.
+  const collapsedHeight = Math.min(COLLAPSED_HEIGHT * useFontScale(), layout.restingHeight / 2);
+  const sheetRef = useRef<MapSheetHandle>(null);
+
+  // Each change of the journey needs the map in view: to drop a pin, or to see the new plan.
+  useEffect(() => useJourneyStore.subscribe(() => sheetRef.current?.snapToRestingHeight()), []);
+
+  return <MapSheet ref={sheetRef} collapsedHeight={collapsedHeight} {...layout} {...content} />;
 }
 
 function useSheetContent(journey: Journey, query: UseQueryResult<PlanResult>): SheetContent {
