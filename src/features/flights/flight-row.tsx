@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/badge';
 import { Text } from '@/components/text';
 import { formatClockTime } from '@/lib/time';
-import { type ColorName, spacing } from '@/theme';
+import { type ColorName, spacing, useFontScale } from '@/theme';
 
 import { type Flight, getDayShift, hasTimeChanged } from './flight-rules';
 import {
@@ -30,7 +30,7 @@ const MIN_COLUMN_WIDTHS = { time: 64, names: 82, status: 92 };
 
 export const FlightRow = memo(function FlightRow({ flight }: { flight: Flight }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const details = listFlightDetails(flight, t);
   return (
     <View accessible accessibilityLabel={describeFlight(flight, t)} style={styles.row}>

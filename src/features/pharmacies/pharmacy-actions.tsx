@@ -1,11 +1,11 @@
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { showToast } from '@/components/toast';
 import { openDirections } from '@/lib/directions';
-import { spacing } from '@/theme';
+import { spacing, useFontScale } from '@/theme';
 
 import { getPharmacyDestination, type Pharmacy } from './pharmacy-rules';
 
@@ -19,7 +19,7 @@ interface PharmacyActionsProps {
 
 export function PharmacyActions({ pharmacy, isNearest }: PharmacyActionsProps) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { name, phone } = pharmacy;
   const buttonStyle = [styles.button, { flexBasis: BUTTON_BASIS * fontScale }];
 

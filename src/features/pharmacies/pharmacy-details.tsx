@@ -7,10 +7,13 @@ import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { formatDistance } from '@/i18n/format';
 import { formatClockTime } from '@/lib/time';
-import { spacing } from '@/theme';
+import { spacing, useFontScale } from '@/theme';
 
 import { PharmacyActions } from './pharmacy-actions';
 import { hasEarlyDutyEnd, type RankedPharmacy } from './pharmacy-rules';
+
+/** Scaled with the font, so that the distance wraps before a word of the name breaks. */
+const TITLE_BASIS = 160;
 
 interface PharmacyDetailsProps {
   pharmacy: RankedPharmacy;
@@ -22,6 +25,7 @@ interface PharmacyDetailsProps {
 /** The body of a pharmacy's card. */
 export function PharmacyDetails({ pharmacy, isNearest, isCompact }: PharmacyDetailsProps) {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
   const { name, district, address, landmark, distanceM, hasDutyEnded } = pharmacy;
   const subtitle = joinTexts(isCompact ? [district, landmark ?? address] : [district], ' · ');
   const distance = distanceM === null ? null : formatDistance(distanceM, t);
@@ -46,7 +50,7 @@ export function PharmacyDetails({ pharmacy, isNearest, isCompact }: PharmacyDeta
     <CardBody style={styles.body}>
       <View accessible accessibilityLabel={joinTexts(spokenTexts, ', ')} style={styles.details}>
         <View style={styles.header}>
-          <View style={styles.title}>
+          <View style={[styles.title, { flexBasis: TITLE_BASIS * fontScale }]}>
             <Text variant="section" color={hasDutyEnded ? 'textSecondary' : 'text'}>
               {name}
             </Text>
@@ -97,7 +101,7 @@ const styles = StyleSheet.create({
   body: { gap: 10, paddingVertical: 14 },
   details: { gap: spacing.xxs },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  title: { flexGrow: 1, flexBasis: 160 },
+  title: { flexGrow: 1, flexShrink: 1 },
   address: { marginTop: spacing.xs },
   note: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   noteText: { flex: 1 },

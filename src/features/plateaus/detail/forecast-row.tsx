@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { formatLocalDate } from '@/i18n/format';
-import { corners, createThemedStyles, spacing } from '@/theme';
+import { corners, createThemedStyles, spacing, useFontScale } from '@/theme';
 
 import type { BarExtent } from './forecast-bars';
 import { ConditionIcon } from '../condition-icon';
@@ -29,7 +29,7 @@ interface ForecastRowProps {
 export function ForecastRow({ instant, isToday, isLocked, day, bar }: ForecastRowProps) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, 2);
+  const fontScale = useFontScale();
   const temperatureStyle = { minWidth: TEMPERATURE_WIDTH * fontScale };
 
   function formatDayName(weekday: 'short' | 'long'): string {
