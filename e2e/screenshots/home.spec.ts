@@ -20,12 +20,17 @@ test('home of a returning user, top to bottom', async ({ page }) => {
   await captureScreen(page, 'home-end', page.getByText('Ganita'));
 });
 
-test('home: each illustration', async ({ page }) => {
-  const times = { morning: '08:00', day: '13:00', evening: '18:00', night: '23:00' };
-  for (const [name, time] of Object.entries(times)) {
-    // On a past date the server's data has an age of zero, so it stays live.
-    await page.clock.setSystemTime(`2025-01-10T${time}:00+03:00`);
-    await page.goto('/');
-    await captureScreen(page, `home-${name}`, page.getByText(t('home.status.heavy')));
-  }
+test.describe(() => {
+  // Playwright's fake `Date` cannot be subclassed, so `UTCDate` reads the browser's zone.
+  test.use({ timezoneId: 'UTC' });
+
+  test('home: each illustration', async ({ page }) => {
+    const times = { morning: '08:00', day: '13:00', evening: '18:00', night: '23:00' };
+    for (const [name, time] of Object.entries(times)) {
+      // On a past date the server's data has an age of zero, so it stays live.
+      await page.clock.setSystemTime(`2025-01-10T${time}:00+03:00`);
+      await page.goto('/');
+      await captureScreen(page, `home-${name}`, page.getByText(t('home.status.heavy')));
+    }
+  });
 });

@@ -57,6 +57,14 @@ export const flowColors = {
   unknown: '#8a7f80',
 } as const;
 
+/** Behind the text on Home's illustrations. A neutral shade would turn each sky grey. */
+export const skyShadeColors = {
+  morning: '#3a0f45',
+  day: '#002a5e',
+  evening: '#4a0830',
+  night: '#14103a',
+} as const;
+
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const corners = {

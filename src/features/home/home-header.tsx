@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { toLocalDate } from '@/lib/time';
 import { useNow } from '@/lib/use-now';
-import { applyOpacity, spacing, themes, useTheme } from '@/theme';
+import { applyOpacity, skyShadeColors, spacing, useTheme } from '@/theme';
 import dayImage from '@assets/images/hero-day.webp';
 import eveningImage from '@assets/images/hero-evening.webp';
 import morningImage from '@assets/images/hero-morning.webp';
@@ -16,39 +16,38 @@ import { CityStatusText } from './city-status-text';
 const HEADER_HEIGHT = 272;
 /** How far the next card overlaps the illustration. */
 const OVERLAP = 52;
-/** `text` gives white text a contrast of 4.5:1 on the brightest sky. */
-const SHADE_COLORS = {
-  top: applyOpacity(themes.dark.colors.background, 0.35),
-  text: applyOpacity(themes.dark.colors.background, 0.55),
-  clear: applyOpacity(themes.dark.colors.background, 0),
+/** `shadeOpacity` gives white text a contrast of at least 4.5:1 on that sky. */
+const ILLUSTRATIONS = {
+  morning: { image: morningImage, shadeOpacity: 0.58 },
+  day: { image: dayImage, shadeOpacity: 0.62 },
+  evening: { image: eveningImage, shadeOpacity: 0.55 },
+  night: { image: nightImage, shadeOpacity: 0.4 },
 };
 
-function selectIllustration(now: number): number {
+function getTimeOfDay(now: number): keyof typeof ILLUSTRATIONS {
   const hour = toLocalDate(now).getHours();
-  if (hour < 6 || hour >= 20) return nightImage;
-  if (hour < 10) return morningImage;
-  return hour < 17 ? dayImage : eveningImage;
+  if (hour < 6 || hour >= 20) return 'night';
+  if (hour < 10) return 'morning';
+  return hour < 17 ? 'day' : 'evening';
 }
 
 export function HomeHeader() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const now = useNow();
+  const timeOfDay = getTimeOfDay(useNow());
+  const { image, shadeOpacity } = ILLUSTRATIONS[timeOfDay];
+  const shadeColor = skyShadeColors[timeOfDay];
+  const textShade = applyOpacity(shadeColor, shadeOpacity);
   return (
     <View style={[styles.header, { minHeight: HEADER_HEIGHT + insets.top }]}>
-      <Image
-        source={selectIllustration(now)}
-        contentPosition="bottom"
-        style={StyleSheet.absoluteFill}
-      />
+      <Image source={image} contentPosition="bottom" style={StyleSheet.absoluteFill} />
       {/* The shade contains the text, so it follows the status bar's height and the font size. */}
-      <LinearGradient
-        colors={[SHADE_COLORS.top, SHADE_COLORS.text]}
-        style={[styles.shade, { paddingTop: insets.top + spacing.lg }]}
+      <View
+        style={[styles.shade, { paddingTop: insets.top + spacing.lg, backgroundColor: textShade }]}
       >
         <CityStatusText />
-      </LinearGradient>
-      <LinearGradient colors={[SHADE_COLORS.text, SHADE_COLORS.clear]} style={styles.shadeEnd} />
+      </View>
+      <LinearGradient colors={[textShade, applyOpacity(shadeColor, 0)]} style={styles.shadeEnd} />
       <LinearGradient
         colors={[applyOpacity(colors.background, 0), colors.background]}
         style={styles.fade}
