@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -59,6 +59,7 @@ export function MapSheet({
   const isFocused = useIsFocused();
   const [hasHeight, setHasHeight] = useState(true);
   const [index, setIndex] = useState(RESTING_INDEX);
+  const sheetRef = useRef<BottomSheet>(null);
   const sheetTop = useSharedValue(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = footer ? footerHeight : insets.bottom;
@@ -66,13 +67,19 @@ export function MapSheet({
   const headerHeight = collapsedHeight ?? DEFAULT_COLLAPSED_HEIGHT * fontScale;
   const heights = [headerHeight + bottomInset, restingHeight + insets.bottom];
 
-  function snapToIndex(nextIndex: number): void {
+  function recordIndex(nextIndex: number): void {
     setIndex(nextIndex);
     const height = heights[nextIndex];
     if (height !== undefined) onCoveredHeightChange?.(height);
   }
 
-  useImperativeHandle(ref, () => ({ snapToRestingHeight: () => snapToIndex(RESTING_INDEX) }));
+  useImperativeHandle(ref, () => ({
+    snapToRestingHeight() {
+      recordIndex(RESTING_INDEX);
+      // `index` is still `RESTING_INDEX` while the sheet moves away from it.
+      sheetRef.current?.snapToIndex(RESTING_INDEX);
+    },
+  }));
 
   const controlsStyle = useAnimatedStyle(() => {
     const opacity = Math.min(
@@ -84,7 +91,7 @@ export function MapSheet({
   });
 
   function handleChange(nextIndex: number): void {
-    if (isFocused) snapToIndex(nextIndex);
+    if (isFocused) recordIndex(nextIndex);
   }
 
   return (
@@ -95,6 +102,7 @@ export function MapSheet({
       <Animated.View style={[styles.controls, controlsStyle]}>{controls}</Animated.View>
       {hasHeight && (
         <BottomSheet
+          ref={sheetRef}
           // An accessible sheet would be one element, and hide its rows from VoiceOver.
           accessible={false}
           accessibilityRole={null}
