@@ -8,7 +8,7 @@ export interface LocationService {
   requestPermission: () => Promise<PermissionStatus>;
   /** A recent position that the system already has. It resolves at once. */
   getLastKnownPosition: () => Promise<Position | null>;
-  /** Rejects when location is switched off or no fix arrives in time. */
-  getCurrentPosition: () => Promise<Position>;
+  /** Rejects when location is switched off or no fix within `maxErrorM` arrives in time. */
+  getCurrentPosition: (maxErrorM?: number) => Promise<Position>;
   openSettings: () => void;
 }

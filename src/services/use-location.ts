@@ -15,7 +15,7 @@ interface LocationAccess {
   permission: PermissionStatus | undefined;
   requestPermission: () => Promise<PermissionStatus>;
   /** Asks for permission if necessary, then waits for a fix. It never rejects. */
-  requestPosition: () => Promise<PositionResult>;
+  requestPosition: (maxErrorM?: number) => Promise<PositionResult>;
 }
 
 export function useLocation(): LocationAccess {
@@ -32,10 +32,10 @@ export function useLocation(): LocationAccess {
     return status;
   }
 
-  async function requestPosition(): Promise<PositionResult> {
+  async function requestPosition(maxErrorM?: number): Promise<PositionResult> {
     try {
       if ((await requestPermission()) !== 'granted') return { status: 'denied' };
-      return { status: 'found', position: await location.getCurrentPosition() };
+      return { status: 'found', position: await location.getCurrentPosition(maxErrorM) };
     } catch {
       return { status: 'unavailable' };
     }

@@ -7,6 +7,9 @@ export async function hasLocationPermission(location: LocationService): Promise<
 }
 
 /** Null without a fix. A last known position is of no use in a moving car. */
-export function findPosition(location: LocationService): Promise<Position | null> {
-  return location.getCurrentPosition().catch(() => null);
+export function findPosition(
+  location: LocationService,
+  maxErrorM?: number,
+): Promise<Position | null> {
+  return location.getCurrentPosition(maxErrorM).catch(() => null);
 }

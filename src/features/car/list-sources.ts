@@ -5,7 +5,11 @@ import { computeFreshness, hasLastRequestFailed, type RequestState } from '@/api
 import type { createListQuery } from '@/api/list-query';
 import { type FlightDirection, FLIGHTS_STALE_AFTER_MS } from '@/features/flights/flight-rules';
 import { createFlightsQuery } from '@/features/flights/use-flights';
-import { createIncidentsQuery, INCIDENTS_STALE_AFTER_MS } from '@/features/incidents/use-incidents';
+import {
+  createIncidentsQuery,
+  hasIncidentListExpired,
+  INCIDENTS_STALE_AFTER_MS,
+} from '@/features/incidents/use-incidents';
 import { createPharmaciesQuery } from '@/features/pharmacies/use-pharmacies';
 import { TRAFFIC_STALE_AFTER_MS } from '@/features/routes/route-rules';
 import { createRoutesQuery } from '@/features/routes/use-routes';
@@ -52,16 +56,22 @@ function createListSource<List extends { updatedAt: string | null }>(
 export function createTrafficSource(backend: Backend): Source<TrafficSnapshot> {
   const { client } = backend;
   const routes = createListSource(backend, createRoutesQuery(client), TRAFFIC_STALE_AFTER_MS);
-  const incidents = createListSource(
-    backend,
-    createIncidentsQuery(client),
-    INCIDENTS_STALE_AFTER_MS,
-  );
+  const incidentsQuery = createIncidentsQuery(client);
+  const incidents = createListSource(backend, incidentsQuery, INCIDENTS_STALE_AFTER_MS);
+
+  function getIncidentSnapshot(now: number): TrafficSnapshot['incidents'] {
+    const snapshot = incidents.getSnapshot(now);
+    const fetchedAt = backend.queryClient.getQueryState(incidentsQuery.queryKey)?.dataUpdatedAt;
+    return hasIncidentListExpired(fetchedAt ?? 0, now)
+      ? { ...snapshot, list: undefined }
+      : snapshot;
+  }
+
   return {
     fetchLatest: () => Promise.all([routes.fetchLatest(), incidents.fetchLatest()]),
     getSnapshot: (now) => ({
       routes: routes.getSnapshot(now),
-      incidents: incidents.getSnapshot(now),
+      incidents: getIncidentSnapshot(now),
     }),
   };
 }

@@ -12,6 +12,7 @@ import { useLocation } from '@/services/use-location';
 import { spacing } from '@/theme';
 
 import { ReportDialog } from './report-dialog';
+import { MAX_REPORT_POSITION_ERROR_M } from './send-accident-report';
 
 /** Finds the user's position, then opens the confirmation. */
 export function ReportAccidentButton() {
@@ -24,10 +25,10 @@ export function ReportAccidentButton() {
 
   async function startReport(): Promise<void> {
     setIsLocating(true);
-    const result = await requestPosition();
+    const result = await requestPosition(MAX_REPORT_POSITION_ERROR_M);
     setIsLocating(false);
     if (result.status === 'found') setDraft({ reportId: randomUUID(), position: result.position });
-    if (result.status === 'unavailable') showToast(t('common.location.unavailable'));
+    if (result.status === 'unavailable') showToast(t('incidents.report.noPreciseLocation'));
   }
 
   return (

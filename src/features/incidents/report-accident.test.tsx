@@ -52,6 +52,14 @@ describe('confirmation', () => {
     ]);
   });
 
+  it('requires a position within 150 m', async () => {
+    const { services } = await renderTraffic();
+
+    await pressButton('Kaza bildir');
+
+    expect(services.location.getCurrentPosition).toHaveBeenCalledWith(150);
+  });
+
   it('sends nothing when the user cancels', async () => {
     const { server } = await renderTraffic();
 
@@ -166,7 +174,7 @@ describe('location', () => {
 
     await pressButton('Kaza bildir');
 
-    expect(screen.getByText(/^Konumunuz bulunamadı/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Tam konumunuz bulunamadı/)).toBeOnTheScreen();
   });
 });
 

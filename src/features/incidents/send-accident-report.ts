@@ -7,6 +7,9 @@ import type { Position } from '@/lib/geometry';
 import type { ReportOutcome } from './report-outcome';
 import { createIncidentsQuery, type Incident } from './use-incidents';
 
+/** A phone that grants only approximate location can be kilometres off. */
+export const MAX_REPORT_POSITION_ERROR_M = 150;
+
 /** The server's whole rate limit interval, for a response without a readable `Retry-After`. */
 const DEFAULT_RETRY_AFTER_SECONDS = 600;
 

@@ -18,10 +18,14 @@ export function createIncidentsQuery(client: ApiClient) {
   return createListQuery(['incidents'], () => client.GET('/incidents'));
 }
 
+export function hasIncidentListExpired(fetchedAt: number, now: number): boolean {
+  return getAgeMs(fetchedAt, now) > INCIDENT_LIFETIME_MS;
+}
+
 /** `incidents` is empty until the list has loaded, and once a cached list has expired. */
 export function useIncidents() {
   const query = useListQuery(createIncidentsQuery(useServices().backend.client));
   const freshness = useFreshness(query, query.data?.updatedAt, INCIDENTS_STALE_AFTER_MS);
-  const hasExpired = getAgeMs(query.dataUpdatedAt, useNow()) > INCIDENT_LIFETIME_MS;
+  const hasExpired = hasIncidentListExpired(query.dataUpdatedAt, useNow());
   return { query, freshness, incidents: query.data && !hasExpired ? query.data.items : [] };
 }

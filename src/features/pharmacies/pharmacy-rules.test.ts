@@ -68,7 +68,7 @@ describe('sortPharmaciesByDistance', () => {
 
 describe('findNearestOpenPharmacies', () => {
   it('omits an ended duty', () => {
-    const pharmacies = findNearestOpenPharmacies(MIXED_LIST, MEYDAN_POSITION, START_TIME, 5);
+    const pharmacies = findNearestOpenPharmacies(MIXED_LIST, MEYDAN_POSITION, START_TIME);
 
     expect(getNames(pharmacies)).toEqual(['near', 'distant', 'no position']);
   });
@@ -76,7 +76,7 @@ describe('findNearestOpenPharmacies', () => {
   it('still finds the nearest pharmacy of an outdated list', () => {
     const list = buildOutdatedPharmacyList();
 
-    const pharmacies = findNearestOpenPharmacies(list, MEYDAN_POSITION, START_TIME, 1);
+    const pharmacies = findNearestOpenPharmacies(list, MEYDAN_POSITION, START_TIME);
 
     expect(getNames(pharmacies)).toEqual(['Liman Eczanesi']);
   });

@@ -69,16 +69,13 @@ export function sortPharmaciesByDistance(
     .sort(comparePharmacies);
 }
 
-/** The first `maxCount` of `sortPharmaciesByDistance`, without ended duties. */
+/** The order of `sortPharmaciesByDistance`, without ended duties. */
 export function findNearestOpenPharmacies(
   list: PharmacyList,
   origin: Position | null,
   now: number,
-  maxCount: number,
 ): RankedPharmacy[] {
-  return sortPharmaciesByDistance(list, origin, now)
-    .filter((pharmacy) => !pharmacy.hasDutyEnded)
-    .slice(0, maxCount);
+  return sortPharmaciesByDistance(list, origin, now).filter((pharmacy) => !pharmacy.hasDutyEnded);
 }
 
 /** Whether `pharmacy` may be presented as the nearest one. */

@@ -11,6 +11,7 @@ export const incidents = defineMessages({
     report: {
       action: 'Kaza bildir',
       locationDenied: 'Konum izni gerekli',
+      noPreciseLocation: 'Tam konumunuz bulunamadı. Konum ve “Tam konum” ayarları açık mı?',
       confirmTitle: 'Burada kaza mı var?',
       confirmMessage: 'Bulunduğunuz nokta diğer sürücülere kaza yeri olarak gösterilecek.',
       map: 'Bildirilecek konum',
@@ -54,6 +55,8 @@ export const incidents = defineMessages({
     report: {
       action: 'Report accident',
       locationDenied: 'Needs location',
+      noPreciseLocation:
+        'Couldn’t find your exact location. Are location and “Precise location” on?',
       confirmTitle: 'Is there an accident here?',
       confirmMessage: 'Other drivers will see an accident at your current position.',
       map: 'Position to report',

@@ -51,6 +51,12 @@ it('returns the coordinates of a fix', async () => {
   await expect(phoneLocation.getCurrentPosition()).resolves.toEqual({ lat: 41, lng: 39.7 });
 });
 
+it('rejects a fix whose error exceeds the given maximum', async () => {
+  jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue({ coords: { accuracy: 2000 } });
+
+  await expect(phoneLocation.getCurrentPosition(150)).rejects.toThrow('2000 m exceeds 150 m');
+});
+
 it('rejects when no fix arrives within 15 seconds', async () => {
   jest.mocked(Location.getCurrentPositionAsync).mockReturnValue(new Promise(() => undefined));
 

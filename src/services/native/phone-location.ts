@@ -13,6 +13,23 @@ function convertLocation({ coords }: Location.LocationObject): Position {
   return { lat: coords.latitude, lng: coords.longitude };
 }
 
+function waitForFix(): Promise<Location.LocationObject> {
+  return new Promise((resolve, reject) => {
+    // expo-location has no timeout, and can wait indefinitely indoors.
+    const timer = setTimeout(
+      () => reject(new Error(`No position fix within ${FIX_TIMEOUT_MS} ms`)),
+      FIX_TIMEOUT_MS,
+    );
+    void Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      // Home asks for a fix at launch, when Android must not show a dialog.
+      mayShowUserSettingsDialog: false,
+    })
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
 let isDeniedSinceLaunch = false;
 
 export const phoneLocation: LocationService = {
@@ -30,20 +47,11 @@ export const phoneLocation: LocationService = {
     const location = await Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS });
     return location && convertLocation(location);
   },
-  getCurrentPosition: () =>
-    new Promise((resolve, reject) => {
-      // expo-location has no timeout, and can wait indefinitely indoors.
-      const timer = setTimeout(
-        () => reject(new Error(`No position fix within ${FIX_TIMEOUT_MS} ms`)),
-        FIX_TIMEOUT_MS,
-      );
-      void Location.getCurrentPositionAsync({
-        accuracy: Location.Accuracy.High,
-        // Home asks for a fix at launch, when Android must not show a dialog.
-        mayShowUserSettingsDialog: false,
-      })
-        .then((location) => resolve(convertLocation(location)), reject)
-        .finally(() => clearTimeout(timer));
-    }),
+  async getCurrentPosition(maxErrorM = Infinity) {
+    const location = await waitForFix();
+    const errorM = location.coords.accuracy ?? 0;
+    if (errorM > maxErrorM) throw new Error(`Position error of ${errorM} m exceeds ${maxErrorM} m`);
+    return convertLocation(location);
+  },
   openSettings: () => void Linking.openSettings(),
 };

@@ -40,7 +40,7 @@ export function buildPharmaciesContent(
   const snapshotStatus = describeSnapshot(pharmacies, now, t);
   if (!list || freshness.status === 'no-data') return { status: snapshotStatus, items: [] };
 
-  const openPharmacies = findNearestOpenPharmacies(list, origin, now, list.items.length);
+  const openPharmacies = findNearestOpenPharmacies(list, origin, now);
   const warning = joinDetails(
     isPharmacyListOutdated(list, now) && t('car.outdatedPharmacies'),
     openPharmacies.length === 0 ? t('car.noPharmacies') : !origin && t('car.unsortedPharmacies'),

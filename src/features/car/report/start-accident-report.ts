@@ -1,6 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
-import { sendAccidentReport } from '@/features/incidents/send-accident-report';
+import {
+  MAX_REPORT_POSITION_ERROR_M,
+  sendAccidentReport,
+} from '@/features/incidents/send-accident-report';
 import { i18n } from '@/i18n';
 
 import type { CarContext } from '../car-context';
@@ -26,7 +29,7 @@ export async function startAccidentReport({
   }
 
   // The car has moved on by the time of the confirmation, so the position is taken now.
-  const pendingPosition = findPosition(location);
+  const pendingPosition = findPosition(location, MAX_REPORT_POSITION_ERROR_M);
   let isConfirmed = false;
 
   async function sendReport(): Promise<void> {
