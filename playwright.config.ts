@@ -23,6 +23,8 @@ export default defineConfig({
   outputDir: 'build/playwright',
   reporter: 'list',
   fullyParallel: true,
+  // Each test's server opens up to 25 connections, and PostgreSQL allows 100 by default.
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 30_000 },

@@ -47,3 +47,11 @@ export function computeFreshness(input: FreshnessInput): Freshness {
   const cause = findStaleCause(input, updatedAt);
   return cause ? { status: 'stale', updatedAt, cause } : { status: 'live', updatedAt };
 }
+
+/** True while the first request since launch or resume is pending, with or without cached data. */
+export function isAwaitingResponse(freshness: Freshness): boolean {
+  return (
+    freshness.status === 'loading' ||
+    (freshness.status === 'stale' && freshness.cause === 'refreshing')
+  );
+}

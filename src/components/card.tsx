@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, memo, type ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { corners, createThemedStyles, spacing } from '@/theme';
@@ -31,9 +31,9 @@ export function SeparatedRows({ children }: { children: ReactNode }) {
   ));
 }
 
-export function Separator() {
+export const Separator = memo(function Separator() {
   return <View style={useStyles().separator} />;
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   card: { ...corners.card, backgroundColor: colors.surface, overflow: 'hidden' },

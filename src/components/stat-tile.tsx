@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Freshness } from '@/api/freshness';
+import { type Freshness, isAwaitingResponse } from '@/api/freshness';
 import { type ColorName, corners, spacing, useTheme } from '@/theme';
 
 import { Icon, type IconName } from './icon';
-import { isAwaitingResponse } from './is-awaiting-response';
 import { Skeleton, SkeletonBlock } from './skeleton';
 import { Text } from './text';
 import { Touchable } from './touchable';

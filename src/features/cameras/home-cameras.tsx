@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isAwaitingResponse } from '@/api/freshness';
 import { FreshnessPill } from '@/components/freshness-pill';
-import { isAwaitingResponse } from '@/components/is-awaiting-response';
 import { QueryContent } from '@/components/query-content';
 import { SectionHeader } from '@/components/section-header';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isAwaitingResponse } from '@/api/freshness';
 import { FreshnessPill } from '@/components/freshness-pill';
-import { isAwaitingResponse } from '@/components/is-awaiting-response';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { useRoutes } from '@/features/routes/use-routes';
