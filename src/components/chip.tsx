@@ -38,7 +38,7 @@ export function Chip({ label, onPress, role = 'button', icon, isSelected, isFloa
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', paddingVertical: spacing.xs },
   chip: {
     ...corners.pill,
     flexDirection: 'row',

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { SectionHeader } from '@/components/section-header';
 import type { Route } from '@/features/routes/route-rules';
-import { spacing } from '@/theme';
+import { spacing, useFontScale } from '@/theme';
 
 import { createInvocationId } from './invocation-id';
 
@@ -14,7 +14,7 @@ const BUTTON_BASE_WIDTH = 140;
 /** Alphabetical, so that a road's button does not move with the traffic. */
 export function RoadPicker({ routes }: { routes: Route[] }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const names = [...new Set(routes.map((route) => route.name))].sort((left, right) =>
     left.localeCompare(right, 'tr'),
   );
