@@ -9,7 +9,7 @@ import type { Backend } from './backend';
 import { isListQuery } from './list-query';
 import { useIsOnline } from './use-freshness';
 
-const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
+const MAX_RECONNECT_DELAY_MS = 8 * SECOND_MS;
 
 const messageSchema = v.pipe(v.string(), v.parseJson(), v.object({ feed: v.string() }));
 
