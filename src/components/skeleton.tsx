@@ -73,7 +73,7 @@ export function SkeletonRows({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  block: { ...corners.badge, backgroundColor: colors.surfaceRaised },
+  block: { ...corners.badge, backgroundColor: colors.separator },
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.lg },
   lines: { flex: 1, gap: spacing.sm },
 }));

@@ -19,5 +19,7 @@ export function describeMinutes({ current, delay }: DisplayedMinutes, t: TFuncti
 export function describeRoute(route: Route, t: TFunction): string {
   const minutes = getRouteMinutes(route);
   const timeText = minutes ? describeMinutes(minutes, t) : t('routes.level.unknown');
-  return [route.name, formatDirection(route), timeText].filter(Boolean).join(', ');
+  // An English direction starts with a capitalised preposition; a Turkish one with a place name.
+  const direction = formatDirection(route).replace(/^Towards/, 'towards');
+  return [route.name, direction, timeText].filter(Boolean).join(', ');
 }
