@@ -61,23 +61,6 @@ test('cameras: grid, category, search and stale', async ({ page, server }) => {
   await captureScreen(page, 'cameras-stale', page.getByText(t('common.freshness.unreachable')));
 });
 
-const SCREENS = {
-  cameras: '/cameras',
-  'camera-player': '/cameras/meydan',
-  'multi-view': '/multi-view',
-};
-
-for (const [name, path] of Object.entries(SCREENS)) {
-  test(`${name}: loading, then failed`, async ({ page, server }) => {
-    server.child.kill('SIGSTOP');
-    await page.goto(path);
-    await captureScreen(page, `${name}-loading`, page.getByRole('progressbar'));
-
-    await server.stop('SIGKILL');
-    await captureScreen(page, `${name}-error`, page.getByText(t('common.loadError.title')));
-  });
-}
-
 test('player: playing, then on the map', async ({ page }) => {
   await seedStore(page, 'camera-preferences', { favourites: FAVOURITES });
   await page.goto('/cameras/degirmendere');

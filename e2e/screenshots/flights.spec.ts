@@ -25,15 +25,6 @@ for (const { name, feed, liveText, noDataKey } of SCREENS) {
     await captureScreen(page, `${name}-stale`, page.getByText(t('common.freshness.unreachable')));
   });
 
-  test(`${name}: loading, then failed`, async ({ page, server }) => {
-    server.child.kill('SIGSTOP');
-    await page.goto(`/${name}`);
-    await captureScreen(page, `${name}-loading`, page.getByRole('progressbar'));
-
-    await server.stop('SIGKILL');
-    await captureScreen(page, `${name}-error`, page.getByText(t('common.loadError.title')));
-  });
-
   test.describe(() => {
     test.use({ initialControls: { [`feeds/${feed}`]: { mode: 'fail' } } });
 

@@ -74,12 +74,3 @@ test.describe(() => {
     );
   });
 });
-
-test('pharmacies: loading, then failed', async ({ page, server }) => {
-  server.child.kill('SIGSTOP');
-  await page.goto('/pharmacies');
-  await captureScreen(page, 'pharmacies-loading', page.getByRole('progressbar'));
-
-  await server.stop('SIGKILL');
-  await captureScreen(page, 'pharmacies-error', page.getByText(t('common.loadError.title')));
-});

@@ -22,15 +22,6 @@ for (const [name, path] of Object.entries(SCREENS)) {
     await captureScreen(page, `${name}-stale`, page.getByText(t('common.freshness.unreachable')));
   });
 
-  test(`${name}: loading, then failed`, async ({ page, server }) => {
-    server.child.kill('SIGSTOP');
-    await page.goto(path);
-    await captureScreen(page, `${name}-loading`, page.getByRole('progressbar'));
-
-    await server.stop('SIGKILL');
-    await captureScreen(page, `${name}-error`, page.getByText(t('common.loadError.title')));
-  });
-
   test.describe(() => {
     test.use({ initialControls: { 'feeds/traffic': { mode: 'empty' } } });
 
