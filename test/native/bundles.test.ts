@@ -32,14 +32,10 @@ describe('production export', () => {
     },
   );
 
-  it.each([
-    ['ios', APP_FONT_NAMES],
-    // expo-router always imports this font on Android, for its native tabs.
-    ['android', [...APP_FONT_NAMES, 'MaterialSymbols_400Regular']],
-  ])('bundles no other font weight or icon set for %s', (platform, expectedNames) => {
+  it.each(['ios', 'android'])('bundles no other font weight or icon set for %s', (platform) => {
     const fontPaths = readSourcePaths(platform).filter((sourcePath) => sourcePath.endsWith('.ttf'));
 
-    expect(fontPaths.map((fontPath) => path.parse(fontPath).name).sort()).toEqual(expectedNames);
+    expect(fontPaths.map((fontPath) => path.parse(fontPath).name).sort()).toEqual(APP_FONT_NAMES);
   });
 });
 
