@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corners, createThemedStyles, floatingShadow, spacing, useFontScale } from '@/theme';
 
 import { Touchable } from './touchable';
+import { useInstantSheetOpening } from './use-instant-sheet-opening';
 
 const DEFAULT_COLLAPSED_HEIGHT = 68;
 const RESTING_INDEX = 1;
@@ -60,6 +61,7 @@ export function MapSheet({
   const [hasHeight, setHasHeight] = useState(true);
   const [index, setIndex] = useState(RESTING_INDEX);
   const sheetRef = useRef<BottomSheet>(null);
+  const openingProps = useInstantSheetOpening();
   const sheetTop = useSharedValue(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = footer ? footerHeight : insets.bottom;
@@ -102,6 +104,7 @@ export function MapSheet({
       <Animated.View style={[styles.controls, controlsStyle]}>{controls}</Animated.View>
       {hasHeight && (
         <BottomSheet
+          {...openingProps}
           ref={sheetRef}
           // An accessible sheet would be one element, and hide its rows from VoiceOver.
           accessible={false}
@@ -111,7 +114,6 @@ export function MapSheet({
           snapPoints={[...heights, '100%']}
           topInset={topInset ?? insets.top + spacing.sm}
           enableDynamicSizing={false}
-          animateOnMount={false}
           animatedPosition={sheetTop}
           handleComponent={null}
           backgroundComponent={null}
