@@ -1,4 +1,4 @@
-//! Groups claimed deliveries into the notifications of one gateway request.
+//! Groups due deliveries into the notifications of one gateway request.
 
 use std::collections::HashMap;
 

@@ -8,7 +8,7 @@ use super::model::{Delivery, Destination, Locale, LocalizedTexts, PushMessage};
 use crate::{clock::to_local_time, devices::Platform};
 
 /// The gateway answers after it has sent every push, which must fit the request timeout.
-const MAX_CLAIMED_DELIVERIES: i64 = 2000;
+const MAX_DELIVERIES_PER_BATCH: i64 = 2000;
 const INITIAL_BACKOFF_SECONDS: f64 = 2.0;
 /// Caps the backoff at 64 seconds.
 const MAX_BACKOFF_EXPONENT: i32 = 5;
@@ -39,24 +39,24 @@ pub async fn enqueue_push(
     Ok(())
 }
 
-/// Locks the oldest due rows until `transaction` ends. Other dispatchers skip them.
-pub async fn claim_deliveries(
-    transaction: &mut PgTransaction<'_>,
+/// Returns the oldest rows that are due at `now`, up to the size of a batch.
+pub async fn load_due_deliveries(
+    connection: &mut PgConnection,
     now: DateTime<Utc>,
 ) -> sqlx::Result<Vec<Delivery>> {
     // LIMIT 1 keeps the lateral join an index lookup. A hash join would read every recipient
     // for each batch, which makes a fan-out quadratic.
     sqlx::query!(
-        r#"SELECT claimed.id, claimed.message_id, token AS "token?",
+        r#"SELECT due.id, due.message_id, token AS "token?",
                   platform AS "platform?: Platform", locale AS "locale?: Locale",
                   is_quiet_time(quiet_start, quiet_end, $2)
            FROM (SELECT id, message_id, device_id FROM push_queue WHERE next_attempt_at <= $1
-                 ORDER BY id LIMIT $3 FOR UPDATE SKIP LOCKED) AS claimed
-           LEFT JOIN LATERAL (SELECT * FROM push_recipients WHERE device_id = claimed.device_id
+                 ORDER BY id LIMIT $3) AS due
+           LEFT JOIN LATERAL (SELECT * FROM push_recipients WHERE device_id = due.device_id
                               LIMIT 1) AS recipient ON true"#,
         now,
         to_local_time(now).time(),
-        MAX_CLAIMED_DELIVERIES
+        MAX_DELIVERIES_PER_BATCH
     )
     .map(|row| Delivery {
         id: row.id,
@@ -70,7 +70,7 @@ pub async fn claim_deliveries(
             })
         }),
     })
-    .fetch_all(&mut **transaction)
+    .fetch_all(connection)
     .await
 }
 
@@ -107,14 +107,19 @@ pub async fn load_current_messages(
     Ok(messages.into_iter().collect())
 }
 
+/// Skips a locked row. It is being deleted with its device or message, and waiting could deadlock.
 pub async fn delete_deliveries(connection: &mut PgConnection, ids: &[i64]) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM push_queue WHERE id = ANY($1)", ids)
+    sqlx::query!(
+        "DELETE FROM push_queue
+         WHERE id = ANY(ARRAY(SELECT id FROM push_queue WHERE id = ANY($1) FOR UPDATE SKIP LOCKED))",
+        ids
+    )
         .execute(connection)
         .await?;
     Ok(())
 }
 
-/// Schedules the next attempt with exponential backoff.
+/// Schedules the next attempt with exponential backoff. Skips a locked row, as [`delete_deliveries`].
 pub async fn postpone_deliveries(
     connection: &mut PgConnection,
     ids: &[i64],
@@ -124,7 +129,7 @@ pub async fn postpone_deliveries(
         "UPDATE push_queue
          SET retry_count = retry_count + 1,
              next_attempt_at = $2::timestamptz + make_interval(secs => $3 * 2 ^ least(retry_count, $4))
-         WHERE id = ANY($1)",
+         WHERE id = ANY(ARRAY(SELECT id FROM push_queue WHERE id = ANY($1) FOR UPDATE SKIP LOCKED))",
         ids,
         now,
         INITIAL_BACKOFF_SECONDS,

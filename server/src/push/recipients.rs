@@ -1,4 +1,4 @@
-use sqlx::{PgConnection, PgPool, PgTransaction};
+use sqlx::{PgConnection, PgTransaction};
 use uuid::Uuid;
 
 use super::model::Recipient;
@@ -60,14 +60,14 @@ pub async fn delete_recipient(connection: &mut PgConnection, device_id: Uuid) ->
     Ok(())
 }
 
-/// Skips a row that a settings update has locked, since its token may be changing.
-pub async fn delete_tokens(pool: &PgPool, tokens: &[String]) -> sqlx::Result<()> {
+/// Skips a locked row, whose token is being replaced or whose device is being deleted.
+pub async fn delete_tokens(connection: &mut PgConnection, tokens: &[String]) -> sqlx::Result<()> {
     sqlx::query!(
         "DELETE FROM push_recipients WHERE device_id IN (
              SELECT device_id FROM push_recipients WHERE token = ANY($1) FOR UPDATE SKIP LOCKED)",
         tokens
     )
-    .execute(pool)
+    .execute(connection)
     .await?;
     Ok(())
 }
