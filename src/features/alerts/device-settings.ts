@@ -1,24 +1,15 @@
-import type { Backend } from '@/api/backend';
 import type { Schemas } from '@/api/types';
-import { createRoutesQuery } from '@/features/routes/use-routes';
 import { getLanguage } from '@/i18n';
 import { useAlertPreferencesStore } from '@/stores/alert-preferences';
 import { isPremiumActive, useEntitlementStore } from '@/stores/entitlement';
 
 export type DeviceSettings = Schemas['DeviceSettings'];
 
-/** True for every `routeId` until the route list has loaded. */
-function isRouteListed({ client, queryClient }: Backend, routeId: string): boolean {
-  const list = queryClient.getQueryData(createRoutesQuery(client).queryKey);
-  return list?.items.some(({ id }) => id === routeId) ?? true;
-}
-
-/** Omits routes that are no longer listed: the server rejects the whole body for one unknown id. */
-export function buildDeviceSettings(backend: Backend): DeviceSettings {
+export function buildDeviceSettings(): DeviceSettings {
   const preferences = useAlertPreferencesStore.getState();
   const entitlement = useEntitlementStore.getState();
   return {
-    followedRoutes: preferences.followedRoutes.filter((routeId) => isRouteListed(backend, routeId)),
+    followedRoutes: preferences.followedRoutes,
     sensitivity: preferences.sensitivity,
     quietStart: preferences.quietStart,
     // Equal times turn quiet hours off.
@@ -26,7 +17,7 @@ export function buildDeviceSettings(backend: Backend): DeviceSettings {
     morningSummary: preferences.morningSummary,
     eveningSummary: preferences.eveningSummary,
     snowAlertPlateaus: preferences.snowAlertPlateaus,
-    reminders: preferences.reminders.filter(({ routeId }) => isRouteListed(backend, routeId)),
+    reminders: preferences.reminders,
     pushToken: preferences.pushToken,
     locale: getLanguage(),
     entitlement: {

@@ -90,19 +90,6 @@ it('shows a notice until a retry succeeds', async () => {
   expect(screen.queryByText(UNSENT_NOTICE)).not.toBeOnTheScreen();
 });
 
-it('omits the alerts of a route that the server no longer lists', async () => {
-  const { getSentSettings } = await renderAlerts('/alerts', {
-    preferences: {
-      followedRoutes: ['removed-route', 'coastal-westbound'],
-      reminders: [{ id: 'commute', time: '08:00', days: [1], routeId: 'removed-route' }],
-    },
-  });
-
-  await pressControl('radio', 'Düşük');
-
-  expect(getSentSettings()).toMatchObject({ followedRoutes: ['coastal-westbound'], reminders: [] });
-});
-
 it('sends a change made offline on reconnection', async () => {
   const { getSentSettings } = await renderAlerts('/alerts', { preferences });
   await setNetworkConnected(false);

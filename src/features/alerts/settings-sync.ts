@@ -26,8 +26,7 @@ function isSyncRequired(): boolean {
  * Sends the settings at launch, on resume and after every change, and returns a function that
  * stops it. At most one request is in flight, so older settings never overwrite newer ones.
  */
-export function startSettingsSync(backend: Backend): () => void {
-  const { client, device } = backend;
+export function startSettingsSync({ client, device }: Backend): () => void {
   /** Undefined when the settings must be sent even if they have not changed. */
   let attemptedSettings: DeviceSettings | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -35,13 +34,13 @@ export function startSettingsSync(backend: Backend): () => void {
   let isStopped = false;
 
   function hasUnsentChanges(): boolean {
-    return isSyncRequired() && !isDeepEqual(buildDeviceSettings(backend), attemptedSettings);
+    return isSyncRequired() && !isDeepEqual(buildDeviceSettings(), attemptedSettings);
   }
 
   function sendSettings(): Promise<unknown> {
     // The body is built per attempt, so a retry after 401 never restores deleted settings.
     return device.sendRequest((headers) => {
-      attemptedSettings = buildDeviceSettings(backend);
+      attemptedSettings = buildDeviceSettings();
       return client.PUT('/devices/me', { headers, body: attemptedSettings });
     });
   }
@@ -65,7 +64,7 @@ export function startSettingsSync(backend: Backend): () => void {
     const failureCount = useSyncFailureCount.getState();
     const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
     // Until the timer fires, only a further change causes an attempt.
-    attemptedSettings = buildDeviceSettings(backend);
+    attemptedSettings = buildDeviceSettings();
     retryTimer = setTimeout(resendSettings, delayMs);
     useSyncFailureCount.setState(failureCount + 1);
   }

@@ -22,8 +22,7 @@ pub async fn replace_settings(
     settings: JsonBody<DeviceSettings>,
     context: Data<AppContext>,
 ) -> Result<HttpResponse, ApiError> {
-    let known_ids = repository::load_known_ids(&context.pool).await?;
-    validation::validate_settings(&settings.0, &known_ids)?;
+    validation::validate_settings(&settings.0)?;
 
     let mut transaction = device.begin_locked(&context.pool).await?;
     repository::save_settings(

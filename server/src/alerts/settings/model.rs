@@ -65,6 +65,7 @@ pub struct Entitlement {
 }
 
 /// Settings beyond the free limits are stored, and take effect while the device is premium.
+/// An alert for an unknown route or plateau is ignored.
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct DeviceSettings {

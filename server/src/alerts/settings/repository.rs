@@ -2,13 +2,10 @@ use std::collections::BTreeSet;
 
 use chrono::{DateTime, NaiveTime, Utc};
 use serde::Serialize;
-use sqlx::{PgConnection, PgPool, PgTransaction, types::Json};
+use sqlx::{PgConnection, PgTransaction, types::Json};
 use uuid::Uuid;
 
-use super::{
-    model::{DeviceSettings, ScheduleKind},
-    validation::KnownIds,
-};
+use super::model::{DeviceSettings, ScheduleKind};
 use crate::{
     alerts::rules::compute_premium_end,
     push::{Recipient, delete_recipient, save_recipient},
@@ -23,16 +20,7 @@ struct ScheduleRow<'a> {
     route_id: Option<&'a str>,
 }
 
-pub async fn load_known_ids(pool: &PgPool) -> sqlx::Result<KnownIds> {
-    sqlx::query_as!(
-        KnownIds,
-        r#"SELECT ARRAY(SELECT id FROM routes) AS "route_ids!",
-                  ARRAY(SELECT id FROM plateaus) AS "plateau_ids!""#
-    )
-    .fetch_one(pool)
-    .await
-}
-
+/// Ignores unknown routes and plateaus: a phone can keep an id after the catalogue has lost it.
 pub async fn save_settings(
     transaction: &mut PgTransaction<'_>,
     device_id: Uuid,
@@ -74,7 +62,8 @@ async fn replace_follows(
              UPDATE route_follows SET follow_index = NULL
              WHERE device_id = $1 AND route_id <> ALL($2))
          INSERT INTO route_follows (device_id, route_id, follow_index)
-         SELECT $1::uuid, route_id, ordinality - 1 FROM unnest($2::text[]) WITH ORDINALITY AS route_id
+         SELECT $1::uuid, id, row_number() OVER (ORDER BY ordinality) - 1
+         FROM unnest($2::text[]) WITH ORDINALITY AS id JOIN routes USING (id)
          ON CONFLICT (device_id, route_id) DO UPDATE SET follow_index = excluded.follow_index",
         device_id,
         route_ids
@@ -130,7 +119,8 @@ async fn replace_schedules(
     sqlx::query!(
         "INSERT INTO alert_schedules (device_id, schedule_key, kind, local_time, weekdays, route_id)
          SELECT $1, schedule_key, kind, local_time, weekdays, route_id
-         FROM jsonb_populate_recordset(NULL::alert_schedules, $2)",
+         FROM jsonb_populate_recordset(NULL::alert_schedules, $2)
+         WHERE route_id IS NULL OR route_id IN (SELECT id FROM routes)",
         device_id,
         Json(rows) as _
     )
@@ -147,7 +137,8 @@ async fn replace_snow_subscriptions(
     sqlx::query!(
         "WITH removed AS (
              DELETE FROM snow_subscriptions WHERE device_id = $1 AND plateau_id <> ALL($2))
-         INSERT INTO snow_subscriptions (device_id, plateau_id) SELECT $1::uuid, unnest($2::text[])
+         INSERT INTO snow_subscriptions (device_id, plateau_id)
+         SELECT $1::uuid, id FROM plateaus WHERE id = ANY($2)
          ON CONFLICT DO NOTHING",
         device_id,
         plateau_ids

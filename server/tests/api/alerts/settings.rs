@@ -33,10 +33,7 @@ async fn names_the_invalid_field(pool: PgPool) {
             "followedRoutes[1]",
             json!({ "followedRoutes": [ROUTE_ID, ROUTE_ID] }),
         ),
-        (
-            "snowAlertPlateaus[0]",
-            json!({ "snowAlertPlateaus": ["ayder"] }),
-        ),
+        ("snowAlertPlateaus[0]", json!({ "snowAlertPlateaus": [""] })),
         ("pushToken", json!({ "pushToken": "" })),
         ("pushToken", json!({ "pushToken": "a\u{0}" })),
         ("pushToken", json!({ "pushToken": "a".repeat(1025) })),
@@ -71,7 +68,7 @@ async fn names_the_invalid_field(pool: PgPool) {
         ),
         (
             "reminders[0].routeId",
-            build_reminder_overrides("routeId", json!("e5")),
+            build_reminder_overrides("routeId", json!("a".repeat(65))),
         ),
     ];
 
@@ -83,6 +80,35 @@ async fn names_the_invalid_field(pool: PgPool) {
         let problem = assert_problem(response, 422, "invalid_field").await;
         assert_eq!(problem["field"], expected_field);
     }
+}
+
+#[sqlx::test]
+async fn does_not_count_unknown_routes_towards_the_free_limit(pool: PgPool) {
+    let overrides = json!({ "followedRoutes": ["removed-1", "removed-2", ROUTE_ID] });
+    let fixture = AlertFixture::spawn_with_device(pool, build_settings(overrides)).await;
+
+    fixture.process_reading(18.0).await;
+
+    assert_eq!(fixture.gateway.count_pushes(), 1);
+}
+
+#[sqlx::test]
+async fn ignores_the_snow_alert_of_an_unknown_plateau(pool: PgPool) {
+    let overrides = json!({ "snowAlertPlateaus": ["removed", "zigana"] });
+
+    let fixture = AlertFixture::spawn_with_device(pool, build_settings(overrides)).await;
+
+    assert_eq!(fixture.count_rows("snow_subscriptions").await, 1);
+}
+
+#[sqlx::test]
+async fn ignores_the_reminder_of_an_unknown_route(pool: PgPool) {
+    let mut overrides = build_reminder_overrides("routeId", json!("removed"));
+    overrides["morningSummary"] = json!("07:30");
+
+    let fixture = AlertFixture::spawn_with_device(pool, build_settings(overrides)).await;
+
+    assert_eq!(fixture.count_rows("alert_schedules").await, 1);
 }
 
 #[sqlx::test]
