@@ -10,7 +10,7 @@ use crate::{
     context::AppContext,
     error::ApiError,
     features::Feature,
-    feeds::{Feed, load_last_success},
+    feeds::{Feed, load_last_success_times},
 };
 
 #[derive(Serialize, ToSchema)]
@@ -42,13 +42,13 @@ pub fn create_feature() -> Feature {
 #[utoipa::path(responses((status = 200, description = "Each feed's last successful read", body = Health)))]
 #[get("/health")]
 async fn get_health(context: Data<AppContext>) -> Result<Json<Health>, ApiError> {
-    let mut feeds = Vec::new();
-    for feed in Feed::ALL {
-        feeds.push(FeedHealth {
-            name: feed.name(),
-            is_configured: context.config.feeds.get(feed).is_some(),
-            last_success_at: load_last_success(&context.pool, feed).await?,
-        });
-    }
-    Ok(Json(Health { feeds }))
+    let success_times = load_last_success_times(&context.pool).await?;
+    let feeds = Feed::ALL.map(|feed| FeedHealth {
+        name: feed.name(),
+        is_configured: context.config.feeds.get(feed).is_some(),
+        last_success_at: success_times.get(feed.name()).copied(),
+    });
+    Ok(Json(Health {
+        feeds: feeds.into(),
+    }))
 }

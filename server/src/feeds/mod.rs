@@ -13,7 +13,7 @@ use std::time::Duration;
 pub use self::{
     client::FeedSource,
     items::{collect_valid_items, parse_json_items, spawn_parser},
-    schedule::{create_feed_job, load_last_success},
+    schedule::{create_feed_job, load_last_success_times},
     settings::{FeedConfig, FeedFormat, FeedSettings},
     time::{parse_date, parse_timestamp, reject_future_timestamp},
     values::{

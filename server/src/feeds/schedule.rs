@@ -1,6 +1,6 @@
 //! Decides when a feed is read. The state is in PostgreSQL, so all processes share one schedule.
 
-use std::time::Duration;
+use std::{collections::HashMap, time::Duration};
 
 use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgPool};
@@ -127,10 +127,17 @@ where
     result
 }
 
-/// The start of the last successful read: the `updatedAt` of a feed whose items have no timestamp.
-pub async fn load_last_success(pool: &PgPool, feed: Feed) -> sqlx::Result<Option<DateTime<Utc>>> {
-    let mut connection = pool.acquire().await?;
-    Ok(load_state(&mut connection, feed).await?.last_success_at)
+/// The start of the last successful read of each feed that has had one, by feed name.
+pub async fn load_last_success_times(
+    pool: &PgPool,
+) -> sqlx::Result<HashMap<String, DateTime<Utc>>> {
+    let rows = sqlx::query!("SELECT name, last_success_at FROM feed_states")
+        .fetch_all(pool)
+        .await?;
+    Ok(rows
+        .into_iter()
+        .filter_map(|row| Some((row.name, row.last_success_at?)))
+        .collect())
 }
 
 async fn load_state(connection: &mut PgConnection, feed: Feed) -> sqlx::Result<FeedState> {
