@@ -34,7 +34,7 @@ pub async fn refresh_incident_feed(context: AppContext, source: FeedSource) -> a
         )
         .await?;
     }
-    reports::confirm_pending_incidents(&mut transaction, now).await?;
+    reports::merge_into_feed_accidents(&mut transaction, now).await?;
     Ok(transaction.commit().await?)
 }
 

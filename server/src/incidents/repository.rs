@@ -16,7 +16,7 @@ pub async fn lock_incidents(transaction: &mut PgTransaction<'_>) -> sqlx::Result
     Ok(())
 }
 
-/// Newest first. Omits a user incident whose reports were all deleted with their devices.
+/// Newest first. Omits a user incident whose reports were all deleted or moved to a feed accident.
 pub async fn load_active_incidents(
     executor: impl PgExecutor<'_>,
     now: DateTime<Utc>,
@@ -53,10 +53,10 @@ pub async fn load_incident(
     .await
 }
 
-pub async fn confirm_incidents(connection: &mut PgConnection, ids: &[Uuid]) -> sqlx::Result<()> {
+pub async fn confirm_incident(connection: &mut PgConnection, id: Uuid) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE incidents SET status = 'confirmed' WHERE id = ANY($1)",
-        ids
+        "UPDATE incidents SET status = 'confirmed' WHERE id = $1",
+        id
     )
     .execute(connection)
     .await?;

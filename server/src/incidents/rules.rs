@@ -2,9 +2,8 @@ use std::ops::RangeInclusive;
 
 use anyhow::ensure;
 use chrono::{DateTime, TimeDelta, Utc};
-use uuid::Uuid;
 
-use super::model::{FeedIncident, Incident, IncidentSource, IncidentStatus, IncidentType};
+use super::model::{FeedIncident, Incident, IncidentStatus, IncidentType};
 use crate::{
     clock::MAX_CLOCK_SKEW,
     geometry::{Position, measure_distance_to_polyline_m},
@@ -62,19 +61,8 @@ pub fn find_nearest_accident<'a>(
         .map(|(accident, _)| accident)
 }
 
-pub fn find_confirmable_ids(active_incidents: &[Incident]) -> Vec<Uuid> {
-    let feed_incidents = active_incidents
-        .iter()
-        .filter(|incident| incident.source == IncidentSource::Feed);
-    active_incidents
-        .iter()
-        .filter(|incident| incident.status == IncidentStatus::Pending)
-        .filter(|incident| {
-            incident.report_count >= CONFIRMING_DEVICE_COUNT
-                || find_nearest_accident(incident.position(), feed_incidents.clone()).is_some()
-        })
-        .map(|incident| incident.id)
-        .collect()
+pub fn is_confirmable(incident: &Incident) -> bool {
+    incident.status == IncidentStatus::Pending && incident.report_count >= CONFIRMING_DEVICE_COUNT
 }
 
 /// The time until the device may report again, rounded up. `None` when it may report at `now`.

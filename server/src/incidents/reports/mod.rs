@@ -7,11 +7,11 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::{
-    model::{AccidentReport, Incident},
+    model::{AccidentReport, Incident, IncidentSource, IncidentStatus},
     repository as incident_repository,
     rules::{
-        INCIDENT_LIFETIME, compute_retry_after_seconds, find_confirmable_ids,
-        find_nearest_accident, find_nearest_route_id,
+        INCIDENT_LIFETIME, compute_retry_after_seconds, find_nearest_accident,
+        find_nearest_route_id, is_confirmable,
     },
 };
 use crate::{
@@ -42,13 +42,22 @@ pub async fn submit_report(
     Ok(outcome)
 }
 
-/// Confirms each pending incident that has enough reports or a feed accident nearby.
-pub async fn confirm_pending_incidents(
+/// Moves the reports of each user accident to the nearest feed accident within 500 m, which they
+/// would have joined if the feed had listed it first. A user accident ends without its reports.
+pub async fn merge_into_feed_accidents(
     connection: &mut PgConnection,
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     let incidents = incident_repository::load_active_incidents(&mut *connection, now).await?;
-    incident_repository::confirm_incidents(connection, &find_confirmable_ids(&incidents)).await
+    let (feed_incidents, user_accidents): (Vec<_>, Vec<_>) = incidents
+        .into_iter()
+        .partition(|incident| incident.source == IncidentSource::Feed);
+    for user_accident in user_accidents {
+        if let Some(target) = find_nearest_accident(user_accident.position(), &feed_incidents) {
+            repository::move_reports(connection, user_accident.id, target.id).await?;
+        }
+    }
+    Ok(())
 }
 
 async fn store_report(
@@ -72,9 +81,12 @@ async fn store_report(
 
     let incident_id = join_or_create_incident(connection, report.position(), now).await?;
     repository::insert_report(connection, device_id, report.id, incident_id, now).await?;
-    confirm_pending_incidents(connection, now).await?;
-    notify_change(&mut *connection, Topic::Incidents).await?;
-    let incident = incident_repository::load_incident(connection, incident_id, now).await?;
+    let mut incident = incident_repository::load_incident(connection, incident_id, now).await?;
+    if is_confirmable(&incident) {
+        incident_repository::confirm_incident(connection, incident_id).await?;
+        incident.status = IncidentStatus::Confirmed;
+    }
+    notify_change(connection, Topic::Incidents).await?;
     Ok(ReportOutcome::Stored(incident))
 }
 

@@ -86,6 +86,21 @@ pub async fn extend_user_incident(
     Ok(())
 }
 
+pub async fn move_reports(
+    connection: &mut PgConnection,
+    source_incident_id: Uuid,
+    target_incident_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE accident_reports SET incident_id = $2 WHERE incident_id = $1",
+        source_incident_id,
+        target_incident_id
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
 pub async fn delete_reports_before(
     connection: &mut PgConnection,
     cutoff: DateTime<Utc>,

@@ -103,19 +103,6 @@ async fn joins_a_feed_accident(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn confirms_a_report_only_when_the_feed_lists_an_accident_within_500_metres(pool: PgPool) {
-    let server = TestServer::spawn(pool).await;
-    let incident = report_from_new_device(&server, MOLOZ).await;
-    let id = incident["id"].as_str().unwrap();
-
-    for (distance_m, expected) in [(501.0, "pending"), (499.0, "confirmed")] {
-        read_feed_incident(&server, "accident", move_south(MOLOZ, distance_m)).await;
-
-        assert_eq!(server.get_item("/incidents", id).await["status"], expected);
-    }
-}
-
-#[sqlx::test]
 async fn leaves_a_report_beside_road_works_pending(pool: PgPool) {
     let server = TestServer::spawn(pool).await;
     read_feed_incident(&server, "works", MOLOZ).await;

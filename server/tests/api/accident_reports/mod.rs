@@ -1,4 +1,5 @@
 mod confirmation;
+mod merging;
 mod retention;
 mod submission;
 
