@@ -6,7 +6,7 @@ use actix_web::{
 use super::{model::Camera, repository, rules::VIEW_REPEAT_INTERVAL, snapshots::CAMERA_LIST_KEY};
 use crate::{
     context::AppContext,
-    devices::AuthenticatedDevice,
+    devices::DeviceToken,
     error::ApiError,
     snapshots::{List, SnapshotStore, Topic, notify_change},
 };
@@ -28,21 +28,21 @@ pub async fn list_cameras(
 #[post("/cameras/{id}/views")]
 pub async fn record_camera_view(
     id: Path<String>,
-    device: AuthenticatedDevice,
+    token: DeviceToken,
     context: Data<AppContext>,
 ) -> Result<HttpResponse, ApiError> {
     let camera_id = id.into_inner();
-    let camera_ids = repository::load_camera_ids(&context.pool).await?;
+    let (device_id, mut transaction) = token.begin_authenticated(&context).await?;
+    let camera_ids = repository::load_camera_ids(&mut *transaction).await?;
     if !camera_ids.contains(&camera_id) {
         return Err(ApiError::NotFound);
     }
 
-    let mut transaction = device.begin_locked(&context.pool).await?;
     let now = context.clock.now();
     let last_view_time =
-        repository::load_last_view_time(&mut transaction, device.id, &camera_id).await?;
+        repository::load_last_view_time(&mut transaction, device_id, &camera_id).await?;
     if last_view_time.is_none_or(|viewed_at| now - viewed_at >= VIEW_REPEAT_INTERVAL) {
-        repository::insert_view(&mut transaction, device.id, &camera_id, now).await?;
+        repository::insert_view(&mut transaction, device_id, &camera_id, now).await?;
         notify_change(&mut *transaction, Topic::Cameras).await?;
     }
     transaction.commit().await?;

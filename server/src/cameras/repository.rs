@@ -1,12 +1,12 @@
 use chrono::{DateTime, Utc};
-use sqlx::{PgConnection, PgPool};
+use sqlx::{PgConnection, PgExecutor, PgPool};
 use uuid::Uuid;
 
 use super::model::{CameraRow, CameraSource, ProbeResult};
 
-pub async fn load_camera_ids(pool: &PgPool) -> sqlx::Result<Vec<String>> {
+pub async fn load_camera_ids(executor: impl PgExecutor<'_>) -> sqlx::Result<Vec<String>> {
     sqlx::query_scalar!("SELECT id FROM cameras")
-        .fetch_all(pool)
+        .fetch_all(executor)
         .await
 }
 

@@ -1,8 +1,8 @@
-use actix_web::{FromRequest, HttpRequest, dev::Payload, http::header::AUTHORIZATION, web::Data};
-use anyhow::Context;
-use futures_util::future::LocalBoxFuture;
+use std::future::{Ready, ready};
+
+use actix_web::{FromRequest, HttpRequest, dev::Payload, http::header::AUTHORIZATION};
 use sha2::{Digest, Sha256};
-use sqlx::{PgPool, PgTransaction};
+use sqlx::PgTransaction;
 use uuid::Uuid;
 
 use super::repository;
@@ -17,42 +17,35 @@ pub fn hash_token(token: &str) -> Vec<u8> {
     Sha256::digest(token).to_vec()
 }
 
-/// The device that owns the request's bearer token. Extraction fails with 401 when there is none.
-pub struct AuthenticatedDevice {
-    pub id: Uuid,
+/// The request's bearer token, not yet verified. Extraction fails with 401 when there is none.
+pub struct DeviceToken {
+    hash: Vec<u8>,
 }
 
-impl AuthenticatedDevice {
-    /// Begins a transaction that excludes the device's other writes and its deletion.
-    /// Fails with 401 when the device has been deleted since it was authenticated.
-    pub async fn begin_locked(&self, pool: &PgPool) -> Result<PgTransaction<'static>, ApiError> {
-        let mut transaction = pool.begin().await?;
-        if !repository::lock_device(&mut transaction, self.id).await? {
-            return Err(ApiError::Unauthorized);
-        }
-        Ok(transaction)
+impl DeviceToken {
+    /// Returns the id of the token's device, and a transaction that excludes that device's other
+    /// writes. Fails with 401 when no device has the token.
+    pub async fn begin_authenticated(
+        &self,
+        context: &AppContext,
+    ) -> Result<(Uuid, PgTransaction<'static>), ApiError> {
+        let mut transaction = context.pool.begin().await?;
+        let device_id =
+            repository::update_last_seen(&mut transaction, &self.hash, context.clock.now())
+                .await?
+                .ok_or(ApiError::Unauthorized)?;
+        Ok((device_id, transaction))
     }
 }
 
-impl FromRequest for AuthenticatedDevice {
+impl FromRequest for DeviceToken {
     type Error = ApiError;
-    type Future = LocalBoxFuture<'static, Result<Self, ApiError>>;
+    type Future = Ready<Result<Self, ApiError>>;
 
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
-        Box::pin(authenticate_request(request.clone()))
+        let hash = find_bearer_token(request).map(hash_token);
+        ready(hash.map(|hash| Self { hash }).ok_or(ApiError::Unauthorized))
     }
-}
-
-async fn authenticate_request(request: HttpRequest) -> Result<AuthenticatedDevice, ApiError> {
-    let token = find_bearer_token(&request).ok_or(ApiError::Unauthorized)?;
-    let context = request
-        .app_data::<Data<AppContext>>()
-        .context("AppContext is not registered")?;
-    let id = repository::update_last_seen(&context.pool, &hash_token(token), context.clock.now())
-        .await?;
-    Ok(AuthenticatedDevice {
-        id: id.ok_or(ApiError::Unauthorized)?,
-    })
 }
 
 fn find_bearer_token(request: &HttpRequest) -> Option<&str> {

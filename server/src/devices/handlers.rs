@@ -1,7 +1,7 @@
 use actix_web::{HttpResponse, delete, post, web::Data};
 
 use super::{
-    authentication::{AuthenticatedDevice, generate_token, hash_token},
+    authentication::{DeviceToken, generate_token, hash_token},
     model::{DeviceCredentials, DeviceRegistration},
     repository,
 };
@@ -32,9 +32,11 @@ pub async fn register_device(
 #[utoipa::path(security(("deviceToken" = [])), responses((status = 204, description = "Deleted")))]
 #[delete("/devices/me")]
 pub async fn delete_device(
-    device: AuthenticatedDevice,
+    token: DeviceToken,
     context: Data<AppContext>,
 ) -> Result<HttpResponse, ApiError> {
-    repository::delete_device(&context.pool, device.id).await?;
+    let (device_id, mut transaction) = token.begin_authenticated(&context).await?;
+    repository::delete_device(&mut transaction, device_id).await?;
+    transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
 }

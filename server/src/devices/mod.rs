@@ -7,7 +7,7 @@ mod repository;
 
 use chrono::TimeDelta;
 
-pub use self::{authentication::AuthenticatedDevice, model::Platform};
+pub use self::{authentication::DeviceToken, model::Platform};
 use crate::{
     context::AppContext,
     features::Feature,

@@ -20,9 +20,9 @@ pub async fn insert_device(
     .await
 }
 
-/// Returns the id of the device with `token_hash`, if there is one.
+/// Locks the row of the device with `token_hash` and returns its id, if there is one.
 pub async fn update_last_seen(
-    pool: &PgPool,
+    connection: &mut PgConnection,
     token_hash: &[u8],
     now: DateTime<Utc>,
 ) -> sqlx::Result<Option<Uuid>> {
@@ -31,21 +31,13 @@ pub async fn update_last_seen(
         token_hash,
         now
     )
-    .fetch_optional(pool)
+    .fetch_optional(connection)
     .await
 }
 
-/// Returns false when the device is already deleted.
-pub async fn lock_device(connection: &mut PgConnection, id: Uuid) -> sqlx::Result<bool> {
-    let row = sqlx::query!("SELECT id FROM devices WHERE id = $1 FOR NO KEY UPDATE", id)
-        .fetch_optional(connection)
-        .await?;
-    Ok(row.is_some())
-}
-
-pub async fn delete_device(pool: &PgPool, id: Uuid) -> sqlx::Result<()> {
+pub async fn delete_device(connection: &mut PgConnection, id: Uuid) -> sqlx::Result<()> {
     sqlx::query!("DELETE FROM devices WHERE id = $1", id)
-        .execute(pool)
+        .execute(connection)
         .await?;
     Ok(())
 }

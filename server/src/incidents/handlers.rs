@@ -8,7 +8,7 @@ use super::{
 use crate::{
     api::JsonBody,
     context::AppContext,
-    devices::AuthenticatedDevice,
+    devices::DeviceToken,
     error::{ApiError, ErrorCode},
     snapshots::{List, SnapshotStore},
 };
@@ -38,7 +38,7 @@ pub async fn list_incidents(
 )]
 #[post("/incidents")]
 pub async fn report_accident(
-    device: AuthenticatedDevice,
+    token: DeviceToken,
     report: JsonBody<AccidentReport>,
     context: Data<AppContext>,
 ) -> Result<HttpResponse, ApiError> {
@@ -51,7 +51,7 @@ pub async fn report_accident(
             reason: "lat and lng must be inside Trabzon province".to_owned(),
         });
     }
-    Ok(match submit_report(&context, &device, &report.0).await? {
+    Ok(match submit_report(&context, &token, &report.0).await? {
         ReportOutcome::Stored(incident) => HttpResponse::Created().json(incident),
         ReportOutcome::Duplicate(incident) => HttpResponse::Ok().json(incident),
     })

@@ -65,3 +65,16 @@ async fn purges_only_devices_unused_for_more_than_a_year(pool: PgPool) {
     assert_eq!(delete_device(&server, &abandoned_token).await.status(), 401);
     assert_eq!(delete_device(&server, &retained_token).await.status(), 204);
 }
+
+#[sqlx::test]
+async fn restarts_the_retention_period_at_each_write(pool: PgPool) {
+    let server = TestServer::spawn(pool).await;
+    let token = server.register_device().await;
+    server.clock.advance_by(TimeDelta::days(366));
+    let request = server.build_request(Method::POST, "/cameras/meydan/views");
+    request.bearer_auth(&token).send().await.unwrap();
+
+    server.run_job("purge-devices").await.unwrap();
+
+    assert_eq!(delete_device(&server, &token).await.status(), 204);
+}

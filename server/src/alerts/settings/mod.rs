@@ -8,7 +8,7 @@ use actix_web::{HttpResponse, put, web::Data};
 
 use self::model::DeviceSettings;
 pub use self::model::{Entitlement, ScheduleKind, Sensitivity};
-use crate::{api::JsonBody, context::AppContext, devices::AuthenticatedDevice, error::ApiError};
+use crate::{api::JsonBody, context::AppContext, devices::DeviceToken, error::ApiError};
 
 /// Replace the device's alert settings
 #[utoipa::path(
@@ -18,16 +18,16 @@ use crate::{api::JsonBody, context::AppContext, devices::AuthenticatedDevice, er
 )]
 #[put("/devices/me")]
 pub async fn replace_settings(
-    device: AuthenticatedDevice,
+    token: DeviceToken,
     settings: JsonBody<DeviceSettings>,
     context: Data<AppContext>,
 ) -> Result<HttpResponse, ApiError> {
     validation::validate_settings(&settings.0)?;
 
-    let mut transaction = device.begin_locked(&context.pool).await?;
+    let (device_id, mut transaction) = token.begin_authenticated(&context).await?;
     repository::save_settings(
         &mut transaction,
-        device.id,
+        device_id,
         &settings.0,
         context.clock.now(),
     )

@@ -16,7 +16,7 @@ use super::{
 };
 use crate::{
     context::AppContext,
-    devices::AuthenticatedDevice,
+    devices::DeviceToken,
     error::{ApiError, ErrorCode},
     geometry::Position,
     snapshots::{Topic, notify_change},
@@ -31,13 +31,13 @@ pub enum ReportOutcome {
 
 pub async fn submit_report(
     context: &AppContext,
-    device: &AuthenticatedDevice,
+    token: &DeviceToken,
     report: &AccidentReport,
 ) -> Result<ReportOutcome, ApiError> {
     // The device is locked first, so that waiting for it does not block other devices' reports.
-    let mut transaction = device.begin_locked(&context.pool).await?;
+    let (device_id, mut transaction) = token.begin_authenticated(context).await?;
     incident_repository::lock_incidents(&mut transaction).await?;
-    let outcome = store_report(&mut transaction, device.id, report, context.clock.now()).await?;
+    let outcome = store_report(&mut transaction, device_id, report, context.clock.now()).await?;
     transaction.commit().await?;
     Ok(outcome)
 }
