@@ -1,9 +1,6 @@
 //! Start-up and graceful shutdown.
 
-use std::{
-    net::{SocketAddr, TcpListener},
-    sync::Arc,
-};
+use std::net::{SocketAddr, TcpListener};
 
 use actix_web::{HttpServer, dev::Server, web::Data};
 use anyhow::Context;
@@ -12,13 +9,13 @@ use tokio_util::sync::CancellationToken;
 
 use crate::{
     api::{self, WriteRateLimiter},
-    clock::SystemClock,
     config::Config,
-    context::{AppContext, OUTBOUND_REQUEST_TIMEOUT, build_http_client},
+    context::AppContext,
     database::open_database,
     features::create_features,
     jobs::run_scheduler,
     snapshots::SnapshotPublisher,
+    timeouts::Timeouts,
 };
 
 /// A bound HTTP server whose snapshots are built. It stops when `context.shutdown` is cancelled.
@@ -62,13 +59,9 @@ impl ApiServer {
 
 /// Serves the API and runs the jobs until SIGINT or SIGTERM.
 pub async fn run_until_signal(config: Config) -> anyhow::Result<()> {
-    let context = AppContext {
-        pool: open_database(&config.database_url).await?,
-        config: Arc::new(config),
-        clock: Arc::new(SystemClock),
-        http_client: build_http_client(OUTBOUND_REQUEST_TIMEOUT)?,
-        shutdown: CancellationToken::new(),
-    };
+    let timeouts = Timeouts::default();
+    let pool = open_database(&config.database_url, timeouts).await?;
+    let context = AppContext::new(config, timeouts, pool)?;
     let ApiServer {
         address,
         server,

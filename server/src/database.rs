@@ -5,24 +5,23 @@ use std::time::Duration;
 use anyhow::Context;
 use secrecy::{ExposeSecret, SecretString};
 use sqlx::{
-    Connection, Executor, PgConnection, PgPool, PgTransaction, Postgres,
+    AssertSqlSafe, Connection, Executor, PgConnection, PgPool, PgTransaction, Postgres,
     migrate::MigrateDatabase,
     postgres::{PgConnectOptions, PgPoolOptions},
 };
 use tokio::time::timeout;
 
-/// Bounds how long a write waits during a database outage.
-pub const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(2);
-const RELEASE_PING_TIMEOUT: Duration = Duration::from_secs(1);
+use crate::timeouts::Timeouts;
+
 /// Per pool. It exceeds the 9 connections that jobs can hold while they wait for an HTTP response:
 /// one per feed, one for the camera probes and one for the push dispatcher.
 const MAX_CONNECTIONS: u32 = 12;
-/// The second timeout releases the locks of a process that PostgreSQL can no longer reach.
-const SESSION_SETTINGS: &str =
-    "SET lock_timeout = '5s'; SET idle_in_transaction_session_timeout = '60s'";
 
 /// Connects to the database, creating it if it is missing, and applies pending migrations.
-pub async fn open_database(database_url: &SecretString) -> anyhow::Result<PgPool> {
+pub async fn open_database(
+    database_url: &SecretString,
+    timeouts: Timeouts,
+) -> anyhow::Result<PgPool> {
     let url = database_url.expose_secret();
     // Not from the pool, whose lock timeout would end the wait for another process's migration.
     let mut connection = connect_or_create_database(url).await.context(
@@ -33,7 +32,7 @@ pub async fn open_database(database_url: &SecretString) -> anyhow::Result<PgPool
         .await
         .context("cannot migrate the database at DATABASE_URL")?;
     connection.close().await?;
-    Ok(create_pool(url.parse()?))
+    Ok(create_pool(url.parse()?, timeouts))
 }
 
 async fn connect_or_create_database(url: &str) -> sqlx::Result<PgConnection> {
@@ -48,24 +47,34 @@ async fn connect_or_create_database(url: &str) -> sqlx::Result<PgConnection> {
 }
 
 /// The pool opens connections on demand.
-pub fn create_pool(options: PgConnectOptions) -> PgPool {
+pub fn create_pool(options: PgConnectOptions, timeouts: Timeouts) -> PgPool {
     PgPoolOptions::new()
         .max_connections(MAX_CONNECTIONS)
-        .acquire_timeout(ACQUIRE_TIMEOUT)
-        .after_connect(|connection, _| Box::pin(configure_session(connection)))
-        .after_release(|connection, _| Box::pin(check_released_connection(connection)))
+        .acquire_timeout(timeouts.pool_acquire)
+        .after_connect(move |connection, _| Box::pin(configure_session(connection, timeouts)))
+        .after_release(move |connection, _| {
+            Box::pin(check_released_connection(connection, timeouts.pool_release))
+        })
         .connect_lazy_with(options)
 }
 
-async fn configure_session(connection: &mut PgConnection) -> sqlx::Result<()> {
-    connection.execute(SESSION_SETTINGS).await?;
+async fn configure_session(connection: &mut PgConnection, timeouts: Timeouts) -> sqlx::Result<()> {
+    let statements = format!(
+        "SET lock_timeout = {}; SET idle_in_transaction_session_timeout = {}",
+        timeouts.lock.as_millis(),
+        timeouts.idle_in_transaction.as_millis()
+    );
+    connection.execute(AssertSqlSafe(statements)).await?;
     Ok(())
 }
 
 /// SQLx's own ping on release has no timeout, so a connection that hangs would count towards
 /// [`MAX_CONNECTIONS`] forever. An error makes the pool discard the connection.
-async fn check_released_connection(connection: &mut PgConnection) -> sqlx::Result<bool> {
-    timeout(RELEASE_PING_TIMEOUT, connection.ping())
+async fn check_released_connection(
+    connection: &mut PgConnection,
+    ping_timeout: Duration,
+) -> sqlx::Result<bool> {
+    timeout(ping_timeout, connection.ping())
         .await
         .map_err(std::io::Error::from)??;
     Ok(true)

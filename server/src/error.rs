@@ -1,5 +1,7 @@
 //! API errors and their `application/problem+json` form (RFC 9457).
 
+use std::time::Duration;
+
 use actix_web::{
     HttpResponse, ResponseError,
     http::{StatusCode, header},
@@ -22,6 +24,8 @@ pub enum ApiError {
     },
     #[error("request body exceeds {limit_bytes} bytes")]
     PayloadTooLarge { limit_bytes: usize },
+    #[error("request body was not received within {0:?}")]
+    BodyTimeout(Duration),
     #[error("Authorization must be the bearer token of a registered device")]
     Unauthorized,
     #[error("no resource matches the method and path")]
@@ -44,6 +48,7 @@ pub enum ErrorCode {
     MalformedRequest,
     InvalidField,
     PayloadTooLarge,
+    RequestTimeout,
     Unauthorized,
     NotFound,
     RateLimited,
@@ -81,6 +86,7 @@ impl ApiError {
             Self::InvalidField { code, .. } | Self::RateLimited { code, .. } => *code,
             Self::MalformedRequest(_) => ErrorCode::MalformedRequest,
             Self::PayloadTooLarge { .. } => ErrorCode::PayloadTooLarge,
+            Self::BodyTimeout(_) => ErrorCode::RequestTimeout,
             Self::Unauthorized => ErrorCode::Unauthorized,
             Self::NotFound => ErrorCode::NotFound,
             Self::DatabaseUnavailable(_) => ErrorCode::ServiceUnavailable,
@@ -95,6 +101,7 @@ impl ResponseError for ApiError {
             Self::MalformedRequest(_) => StatusCode::BAD_REQUEST,
             Self::InvalidField { .. } => StatusCode::UNPROCESSABLE_ENTITY,
             Self::PayloadTooLarge { .. } => StatusCode::PAYLOAD_TOO_LARGE,
+            Self::BodyTimeout(_) => StatusCode::REQUEST_TIMEOUT,
             Self::Unauthorized => StatusCode::UNAUTHORIZED,
             Self::NotFound => StatusCode::NOT_FOUND,
             Self::RateLimited { .. } => StatusCode::TOO_MANY_REQUESTS,

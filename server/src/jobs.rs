@@ -9,12 +9,10 @@ use tokio_cron_scheduler::JobScheduler;
 use tokio_util::task::TaskTracker;
 use tracing::Instrument;
 
-use crate::{context::AppContext, database::create_pool};
+use crate::context::AppContext;
 
 /// The interval of every job that deletes expired rows.
 pub const PURGE_INTERVAL: Duration = Duration::from_mins(10);
-/// Cancels an iteration whose database connection hangs, which would block all later iterations.
-pub const JOB_TIMEOUT: Duration = Duration::from_secs(60);
 
 type JobFunction = dyn Fn(AppContext) -> BoxFuture<'static, anyhow::Result<()>> + Send + Sync;
 
@@ -22,7 +20,6 @@ type JobFunction = dyn Fn(AppContext) -> BoxFuture<'static, anyhow::Result<()>> 
 pub struct Job {
     name: String,
     interval: Duration,
-    timeout: Duration,
     function: Box<JobFunction>,
     run_lock: Mutex<()>,
 }
@@ -39,7 +36,6 @@ impl Job {
         Self {
             name: name.to_owned(),
             interval,
-            timeout: JOB_TIMEOUT,
             function: Box::new(move |context| function(context).boxed()),
             run_lock: Mutex::new(()),
         }
@@ -54,10 +50,11 @@ impl Job {
         let Ok(_guard) = self.run_lock.try_lock() else {
             return Ok(());
         };
-        timeout(self.timeout, (self.function)(context))
+        let job_timeout = context.timeouts.job;
+        timeout(job_timeout, (self.function)(context))
             .instrument(tracing::info_span!("job", name = self.name))
             .await
-            .with_context(|| format!("iteration exceeded the timeout of {:?}", self.timeout))?
+            .with_context(|| format!("iteration exceeded the timeout of {job_timeout:?}"))?
     }
 }
 
@@ -65,7 +62,7 @@ impl Job {
 pub async fn run_scheduler(context: &AppContext, jobs: Vec<Job>) -> anyhow::Result<()> {
     // A separate pool, so that a burst of requests cannot starve the feeds and alerts.
     let context = AppContext {
-        pool: create_pool((*context.pool.connect_options()).clone()),
+        pool: context.create_separate_pool(),
         ..context.clone()
     };
     let mut scheduler = JobScheduler::new().await?;
@@ -97,24 +94,18 @@ mod tests {
     use clap::Parser;
 
     use super::*;
-    use crate::{clock::SystemClock, config::Config};
+    use crate::{config::Config, database::create_pool, timeouts::Timeouts};
 
     #[tokio::test]
     async fn cancels_an_iteration_that_exceeds_the_timeout() {
-        let context = AppContext {
-            config: Arc::new(Config::parse_from([
-                "yoroz-server",
-                "--database-url=unused",
-            ])),
-            pool: create_pool(Default::default()),
-            clock: Arc::new(SystemClock),
-            http_client: Default::default(),
-            shutdown: Default::default(),
+        let config = Config::parse_from(["yoroz-server", "--database-url=unused"]);
+        let timeouts = Timeouts {
+            job: Duration::ZERO,
+            ..Timeouts::default()
         };
-        let job = Job {
-            timeout: Duration::ZERO,
-            ..Job::new("stalled", PURGE_INTERVAL, |_| std::future::pending())
-        };
+        let pool = create_pool(Default::default(), timeouts);
+        let context = AppContext::new(config, timeouts, pool).unwrap();
+        let job = Job::new("stalled", PURGE_INTERVAL, |_| std::future::pending());
 
         let error = job.run_once(context).await.unwrap_err();
 

@@ -23,5 +23,6 @@ pub mod planner;
 pub mod plateaus;
 pub mod push;
 pub mod snapshots;
+pub mod timeouts;
 pub mod traffic;
 pub mod updates;

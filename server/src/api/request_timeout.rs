@@ -1,24 +1,21 @@
-use std::time::Duration;
-
 use actix_web::{
     Error,
     body::MessageBody,
     dev::{ServiceRequest, ServiceResponse},
     middleware::Next,
+    web::Data,
 };
 use tokio::time::timeout;
 
-use crate::error::ApiError;
-
-/// Below the app's own timeout of 10 seconds.
-const REQUEST_TIMEOUT: Duration = Duration::from_secs(8);
+use crate::{context::AppContext, error::ApiError};
 
 /// Answers 503 to a request whose database connection hangs.
 pub async fn limit_duration(
+    context: Data<AppContext>,
     request: ServiceRequest,
     next: Next<impl MessageBody>,
 ) -> Result<ServiceResponse<impl MessageBody>, Error> {
-    timeout(REQUEST_TIMEOUT, next.call(request))
+    timeout(context.timeouts.request, next.call(request))
         .await
         .map_err(|elapsed| ApiError::DatabaseUnavailable(sqlx::Error::Io(elapsed.into())))?
 }

@@ -23,7 +23,7 @@ pub async fn refresh_camera_feed(context: AppContext, feed: FeedSource) -> anyho
     sources.sort_by(|left, right| left.camera_id.cmp(&right.camera_id));
     sources.dedup_by(|left, right| left.camera_id == right.camera_id);
 
-    let results = probe_sources(&context.http_client, sources).await;
+    let results = probe_sources(&context, sources).await;
     let mut transaction = context.pool.begin().await?;
     repository::delete_all_sources(&mut transaction).await?;
     repository::save_probe_results(&mut transaction, &results, context.clock.now()).await?;
@@ -40,7 +40,7 @@ pub async fn refresh_expired_probes(context: AppContext) -> anyhow::Result<()> {
     let cutoff = context.clock.now() - PROBE_LIFETIME;
     let sources = repository::load_sources_probed_until(&mut transaction, cutoff).await?;
     if !sources.is_empty() {
-        let probes = probe_sources(&context.http_client, sources);
+        let probes = probe_sources(&context, sources);
         let Some(results) = context.shutdown.run_until_cancelled(probes).await else {
             return Ok(());
         };

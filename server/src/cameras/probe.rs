@@ -1,32 +1,29 @@
 //! Decides whether a stream is online by requesting its playlist.
 
-use std::time::Duration;
-
 use anyhow::ensure;
 use futures_util::{StreamExt, stream};
-use reqwest::Client;
 
 use super::{
     model::{CameraSource, ProbeResult},
     rules::is_hls_playlist,
 };
+use crate::context::AppContext;
 
 const MAX_CONCURRENT_PROBES: usize = 8;
-const PROBE_TIMEOUT: Duration = Duration::from_secs(5);
 /// A wrong address can be an endless media stream, so only the start of a body is read.
 const BODY_PREFIX_BYTES: usize = 64;
 
-pub async fn probe_sources(client: &Client, sources: Vec<CameraSource>) -> Vec<ProbeResult> {
+pub async fn probe_sources(context: &AppContext, sources: Vec<CameraSource>) -> Vec<ProbeResult> {
     stream::iter(sources)
-        .map(|source| probe_source(client, source))
+        .map(|source| probe_source(context, source))
         .buffer_unordered(MAX_CONCURRENT_PROBES)
         .collect()
         .await
 }
 
-async fn probe_source(client: &Client, source: CameraSource) -> ProbeResult {
+async fn probe_source(context: &AppContext, source: CameraSource) -> ProbeResult {
     let online = match &source.stream_url {
-        Some(url) => check_playlist(client, url)
+        Some(url) => check_playlist(context, url)
             .await
             .inspect_err(|error| {
                 tracing::debug!(camera_id = source.camera_id, "stream is offline: {error:#}");
@@ -37,9 +34,9 @@ async fn probe_source(client: &Client, source: CameraSource) -> ProbeResult {
     ProbeResult { source, online }
 }
 
-async fn check_playlist(client: &Client, url: &str) -> anyhow::Result<()> {
+async fn check_playlist(context: &AppContext, url: &str) -> anyhow::Result<()> {
     // A reqwest error prints its URL, whose query can hold a playback ticket.
-    let prefix = fetch_body_prefix(client, url)
+    let prefix = fetch_body_prefix(context, url)
         .await
         .map_err(reqwest::Error::without_url)?;
     ensure!(
@@ -49,8 +46,11 @@ async fn check_playlist(client: &Client, url: &str) -> anyhow::Result<()> {
     Ok(())
 }
 
-async fn fetch_body_prefix(client: &Client, url: &str) -> reqwest::Result<Vec<u8>> {
-    let request = client.get(url).timeout(PROBE_TIMEOUT);
+async fn fetch_body_prefix(context: &AppContext, url: &str) -> reqwest::Result<Vec<u8>> {
+    let request = context
+        .http_client
+        .get(url)
+        .timeout(context.timeouts.camera_probe);
     let mut response = request.send().await?.error_for_status()?;
     let mut prefix = Vec::new();
     while prefix.len() < BODY_PREFIX_BYTES

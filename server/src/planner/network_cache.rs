@@ -13,7 +13,6 @@ use tokio::{
 use super::network::RoadNetwork;
 use crate::{
     context::AppContext,
-    database::ACQUIRE_TIMEOUT,
     incidents::load_active_incidents,
     snapshots::{SnapshotStore, Topic},
     traffic::{load_catalogue, load_latest_readings},
@@ -35,7 +34,7 @@ impl NetworkCache {
         snapshots: &SnapshotStore,
     ) -> sqlx::Result<Arc<RoadNetwork>> {
         // During a database outage, each request would otherwise wait for all the loads before it.
-        let mut cached_entry = timeout(ACQUIRE_TIMEOUT, self.0.lock())
+        let mut cached_entry = timeout(context.timeouts.pool_acquire, self.0.lock())
             .await
             .map_err(|_| sqlx::Error::PoolTimedOut)?;
         cached_entry.take_if(|entry| has_network_changed(&mut entry.changes));

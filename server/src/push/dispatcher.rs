@@ -8,7 +8,7 @@ use super::{
     gateway::{self, DeliveryReport},
     queue, recipients,
 };
-use crate::{context::AppContext, database::try_begin_locked, jobs::JOB_TIMEOUT};
+use crate::{context::AppContext, database::try_begin_locked};
 
 /// Sends batches until no delivery is due, another process takes over or the gateway fails.
 pub async fn dispatch_pending_pushes(context: AppContext) -> anyhow::Result<()> {
@@ -16,7 +16,7 @@ pub async fn dispatch_pending_pushes(context: AppContext) -> anyhow::Result<()> 
         return Ok(());
     };
     // The job timeout would interrupt a batch, which is then sent twice. The next iteration resumes.
-    let deadline = Instant::now() + JOB_TIMEOUT / 2;
+    let deadline = Instant::now() + context.timeouts.job / 2;
     while !context.shutdown.is_cancelled() && Instant::now() < deadline {
         if dispatch_batch(&context, gateway_url).await? == 0 {
             break;

@@ -13,13 +13,10 @@ use tokio::{
 };
 
 use super::{SnapshotBody, SnapshotStore, Topic};
-use crate::{context::AppContext, database::create_pool};
+use crate::context::AppContext;
 
 const NOTIFICATION_CHANNEL: &str = "snapshot_changes";
 const MIN_REBUILD_INTERVAL: Duration = Duration::from_secs(1);
-const REBUILD_TIMEOUT: Duration = Duration::from_secs(30);
-/// A connection that hangs is indistinguishable from one without notifications.
-const LISTENER_IDLE_TIMEOUT: Duration = Duration::from_secs(60);
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
 
 type BuildFunction =
@@ -97,7 +94,8 @@ impl SnapshotPublisher {
     }
 
     async fn rebuild_source(&self, source: &SnapshotSource) -> anyhow::Result<()> {
-        let bodies = timeout(REBUILD_TIMEOUT, (source.build)(self.context.clone())).await??;
+        let build = (source.build)(self.context.clone());
+        let bodies = timeout(self.context.timeouts.snapshot_rebuild, build).await??;
         self.store.publish_bodies(source.topic, bodies)
     }
 
@@ -121,16 +119,19 @@ impl SnapshotPublisher {
     }
 
     /// Returns when the connection is lost or idle.
-    async fn forward_notifications(&self) -> sqlx::Result<()> {
+    async fn forward_notifications(&self) -> anyhow::Result<()> {
+        let idle_timeout = self.context.timeouts.listener_idle;
         // A dropped listener never releases a connection that hangs, so it has its own pool.
-        let pool = create_pool((*self.context.pool.connect_options()).clone());
+        let pool = self.context.create_separate_pool();
         let mut listener = PgListener::connect_with(&pool).await?;
-        listener.listen(NOTIFICATION_CHANNEL).await?;
+        // SQLx would otherwise retry a dropped connection in a loop that has no delay.
+        listener.eager_reconnect(false);
+        timeout(idle_timeout, listener.listen(NOTIFICATION_CHANNEL)).await??;
         // Notifications sent before this connection existed are lost.
         for source in &self.sources {
             source.change_signal.notify_one();
         }
-        while let Ok(result) = timeout(LISTENER_IDLE_TIMEOUT, listener.try_recv()).await
+        while let Ok(result) = timeout(idle_timeout, listener.try_recv()).await
             && let Some(notification) = result?
         {
             let topic = serde_json::from_str(notification.payload()).ok();

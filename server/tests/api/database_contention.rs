@@ -1,21 +1,19 @@
-//! Connections that hang, locks that are not released, and an exhausted pool.
+//! Connections that hang, locks that are not released, deadlocks and an exhausted pool.
 
 use std::time::Duration;
 
 use futures_util::future::try_join_all;
-use sqlx::{PgPool, Postgres, pool::PoolConnection};
+use sqlx::{Executor, PgPool, Postgres, pool::PoolConnection};
 use tokio::sync::mpsc;
-use yoroz_server::jobs::{Job, run_scheduler};
-
-use crate::{
-    database_outage::send_write,
-    support::{DatabaseProxy, TestServer, assert_problem},
+use yoroz_server::{
+    jobs::{Job, run_scheduler},
+    timeouts::Timeouts,
 };
 
-async fn spawn_behind_proxy(pool: &PgPool) -> (TestServer, DatabaseProxy) {
-    let proxy = DatabaseProxy::spawn(pool).await;
-    (TestServer::spawn(proxy.create_pool()).await, proxy)
-}
+use crate::support::{
+    LONG_TIMEOUTS, SHORT_TIMEOUT, TestServer, assert_problem, lock_devices_table,
+    spawn_behind_proxy,
+};
 
 async fn acquire_all_connections(pool: &PgPool) -> Vec<PoolConnection<Postgres>> {
     let connection_count = pool.options().get_max_connections();
@@ -26,33 +24,65 @@ async fn acquire_all_connections(pool: &PgPool) -> Vec<PoolConnection<Postgres>>
 
 #[sqlx::test]
 async fn replaces_connections_that_stalled_while_in_use(pool: PgPool) {
-    let (server, proxy) = spawn_behind_proxy(&pool).await;
+    let timeouts = Timeouts {
+        pool_release: SHORT_TIMEOUT,
+        ..LONG_TIMEOUTS
+    };
+    let (server, proxy) = spawn_behind_proxy(&pool, timeouts).await;
     let connections = acquire_all_connections(&server.context.pool).await;
 
     proxy.stall_open_connections();
     drop(connections);
-    send_write(&server).await;
 
-    assert_eq!(send_write(&server).await.status(), 201);
+    assert_eq!(server.send_registration().await.status(), 201);
 }
 
 #[sqlx::test]
 async fn answers_503_when_a_lock_is_not_released(pool: PgPool) {
-    let (server, _proxy) = spawn_behind_proxy(&pool).await;
-    let mut transaction = pool.begin().await.unwrap();
-    sqlx::query("LOCK TABLE devices")
-        .execute(&mut *transaction)
-        .await
-        .unwrap();
+    let timeouts = Timeouts {
+        lock: SHORT_TIMEOUT,
+        ..LONG_TIMEOUTS
+    };
+    let (server, _proxy) = spawn_behind_proxy(&pool, timeouts).await;
+    let _lock = lock_devices_table(&pool).await;
 
-    let response = send_write(&server).await;
+    let response = server.send_registration().await;
+
+    assert_problem(response, 503, "service_unavailable").await;
+}
+
+#[sqlx::test]
+async fn releases_the_locks_of_an_idle_transaction(pool: PgPool) {
+    let timeouts = Timeouts {
+        idle_in_transaction: SHORT_TIMEOUT,
+        ..LONG_TIMEOUTS
+    };
+    let (server, _proxy) = spawn_behind_proxy(&pool, timeouts).await;
+    let _lock = lock_devices_table(&server.context.pool).await;
+
+    assert_eq!(server.send_registration().await.status(), 201);
+}
+
+#[sqlx::test]
+async fn answers_503_to_the_victim_of_a_deadlock(pool: PgPool) {
+    // The error is raised by a trigger, because timing decides the victim of a real deadlock.
+    pool.execute(
+        "CREATE FUNCTION raise_deadlock() RETURNS trigger LANGUAGE plpgsql
+         AS 'BEGIN RAISE deadlock_detected; END';
+         CREATE TRIGGER raise_deadlock BEFORE INSERT ON devices EXECUTE FUNCTION raise_deadlock()",
+    )
+    .await
+    .unwrap();
+    let server = TestServer::spawn(pool).await;
+
+    let response = server.send_registration().await;
 
     assert_problem(response, 503, "service_unavailable").await;
 }
 
 #[sqlx::test]
 async fn runs_a_job_while_requests_hold_every_connection(pool: PgPool) {
-    let (server, _proxy) = spawn_behind_proxy(&pool).await;
+    let (server, _proxy) = spawn_behind_proxy(&pool, LONG_TIMEOUTS).await;
     let _connections = acquire_all_connections(&server.context.pool).await;
     let (sender, mut results) = mpsc::channel(1);
     let job = Job::new("acquire", Duration::from_secs(1), move |context| {
@@ -66,17 +96,4 @@ async fn runs_a_job_while_requests_hold_every_connection(pool: PgPool) {
     };
 
     assert!(is_acquired);
-}
-
-#[sqlx::test]
-async fn answers_503_when_a_query_never_returns(pool: PgPool) {
-    // Unlike the server's own pool, `pool` has no lock timeout.
-    let server = TestServer::spawn(pool.clone()).await;
-    let mut transaction = pool.begin().await.unwrap();
-    sqlx::query("LOCK TABLE devices")
-        .execute(&mut *transaction)
-        .await
-        .unwrap();
-
-    assert_problem(send_write(&server).await, 503, "service_unavailable").await;
 }

@@ -1,17 +1,19 @@
 use futures_util::future::join_all;
-use reqwest::{Method, Response};
+use reqwest::Method;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 use yoroz_server::{feeds::Feed, snapshots::Topic};
 
-use crate::support::{DatabaseProxy, TestServer, assert_problem, build_reading, build_reading_at};
+use crate::support::{
+    DatabaseProxy, LONG_TIMEOUTS, TestServer, assert_problem, build_reading, build_reading_at,
+    spawn_behind_proxy,
+};
 
 const ROUTE_ID: &str = "coastal-westbound";
 
 /// Spawns a server that has published an 18-minute reading, then disconnects its database.
 async fn spawn_in_outage(pool: PgPool) -> (TestServer, DatabaseProxy) {
-    let proxy = DatabaseProxy::spawn(&pool).await;
-    let server = TestServer::spawn(proxy.create_pool()).await;
+    let (server, proxy) = spawn_behind_proxy(&pool, LONG_TIMEOUTS).await;
     server
         .read_json_feed(
             Feed::Traffic,
@@ -21,15 +23,6 @@ async fn spawn_in_outage(pool: PgPool) -> (TestServer, DatabaseProxy) {
     server.publisher.rebuild_all().await.unwrap();
     proxy.set_available(false);
     (server, proxy)
-}
-
-pub async fn send_write(server: &TestServer) -> Response {
-    server
-        .build_request(Method::POST, "/devices")
-        .json(&json!({ "platform": "ios" }))
-        .send()
-        .await
-        .unwrap()
 }
 
 #[sqlx::test]
@@ -50,7 +43,7 @@ async fn serves_the_last_snapshot_to_concurrent_requests(pool: PgPool) {
 async fn answers_503_to_a_write(pool: PgPool) {
     let (server, _proxy) = spawn_in_outage(pool).await;
 
-    assert_problem(send_write(&server).await, 503, "service_unavailable").await;
+    assert_problem(server.send_registration().await, 503, "service_unavailable").await;
 }
 
 #[sqlx::test]
@@ -69,11 +62,11 @@ async fn answers_503_to_the_health_check(pool: PgPool) {
 #[sqlx::test]
 async fn accepts_writes_when_the_database_returns(pool: PgPool) {
     let (server, proxy) = spawn_in_outage(pool).await;
-    send_write(&server).await;
+    server.send_registration().await;
 
     proxy.set_available(true);
 
-    assert_eq!(send_write(&server).await.status(), 201);
+    assert_eq!(server.send_registration().await.status(), 201);
 }
 
 #[sqlx::test]
@@ -85,7 +78,7 @@ async fn publishes_a_change_made_during_the_outage_when_the_database_returns(poo
         other_server
             .read_json_feed(Feed::Traffic, json!([build_reading(ROUTE_ID, 25.0)]))
             .await;
-        send_write(&server).await;
+        server.send_registration().await;
         proxy.set_available(true);
         while changes.recv().await.unwrap() != Topic::Routes {}
         server

@@ -1,17 +1,8 @@
 use chrono::TimeDelta;
-use reqwest::{Method, Response};
+use reqwest::Method;
 use sqlx::PgPool;
 
 use crate::support::{TestServer, assert_problem};
-
-async fn delete_device(server: &TestServer, token: &str) -> Response {
-    server
-        .build_request(Method::DELETE, "/devices/me")
-        .bearer_auth(token)
-        .send()
-        .await
-        .unwrap()
-}
 
 #[sqlx::test]
 async fn stores_only_the_hash_of_a_token(pool: PgPool) {
@@ -47,9 +38,9 @@ async fn rejects_the_token_of_a_deleted_device(pool: PgPool) {
     let server = TestServer::spawn(pool).await;
     let token = server.register_device().await;
 
-    assert_eq!(delete_device(&server, &token).await.status(), 204);
+    assert_eq!(server.delete_device(&token).await.status(), 204);
 
-    assert_problem(delete_device(&server, &token).await, 401, "unauthorized").await;
+    assert_problem(server.delete_device(&token).await, 401, "unauthorized").await;
 }
 
 #[sqlx::test]
@@ -62,8 +53,8 @@ async fn purges_only_devices_unused_for_more_than_a_year(pool: PgPool) {
 
     server.run_job("purge-devices").await.unwrap();
 
-    assert_eq!(delete_device(&server, &abandoned_token).await.status(), 401);
-    assert_eq!(delete_device(&server, &retained_token).await.status(), 204);
+    assert_eq!(server.delete_device(&abandoned_token).await.status(), 401);
+    assert_eq!(server.delete_device(&retained_token).await.status(), 204);
 }
 
 #[sqlx::test]
@@ -76,5 +67,5 @@ async fn restarts_the_retention_period_at_each_write(pool: PgPool) {
 
     server.run_job("purge-devices").await.unwrap();
 
-    assert_eq!(delete_device(&server, &token).await.status(), 204);
+    assert_eq!(server.delete_device(&token).await.status(), 204);
 }

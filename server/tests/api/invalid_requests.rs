@@ -23,11 +23,8 @@ fn find_operations(predicate: fn(&Value) -> bool) -> Vec<(Method, String)> {
 
 async fn send_request(server: &TestServer, method: Method, path: &str, body: &[u8]) -> Response {
     let token = server.register_device().await;
-    // The server closes a connection whose request body it has not read.
-    let request = server
+    server
         .build_request(method, path)
-        .header("connection", "close");
-    request
         .bearer_auth(token)
         .body(body.to_vec())
         .send()

@@ -1,4 +1,4 @@
-use reqwest::{Method, Response};
+use reqwest::Response;
 use sqlx::PgPool;
 
 use crate::support::{TestServer, assert_problem};
@@ -6,10 +6,8 @@ use crate::support::{TestServer, assert_problem};
 const ONE_WRITE_PER_MINUTE: &str = "--write-rate-limit-per-minute=1";
 
 async fn send_write(server: &TestServer, forwarded_for: &str) -> Response {
-    let request = server
-        .build_request(Method::POST, "/devices")
-        .body(r#"{"platform":"ios"}"#);
-    request
+    server
+        .build_registration()
         .header("x-forwarded-for", forwarded_for)
         .send()
         .await

@@ -3,9 +3,11 @@ use std::time::Duration;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 use wiremock::ResponseTemplate;
-use yoroz_server::{context::build_http_client, feeds::Feed};
+use yoroz_server::{feeds::Feed, timeouts::Timeouts};
 
-use crate::support::{TestServer, build_reading, build_reading_at, collect_field};
+use crate::support::{
+    LONG_TIMEOUTS, SHORT_TIMEOUT, TestServer, build_reading, build_reading_at, collect_field,
+};
 
 const ROUTE_ID: &str = "coastal-westbound";
 
@@ -171,9 +173,11 @@ async fn keeps_readings_when_the_feed_stalls(pool: PgPool) {
             json!([build_reading_at(ROUTE_ID, 18.0, "2027-01-08T17:40")]),
         )
         .await;
-    let mut short_timeout_server = TestServer::spawn(pool).await;
-    short_timeout_server.context.http_client =
-        build_http_client(Duration::from_millis(50)).unwrap();
+    let timeouts = Timeouts {
+        outbound_request: SHORT_TIMEOUT,
+        ..LONG_TIMEOUTS
+    };
+    let short_timeout_server = TestServer::spawn_with_timeouts(pool, &[], timeouts).await;
     let stalled_response =
         build_response(build_reading(ROUTE_ID, 30.0)).set_delay(Duration::from_secs(60));
 

@@ -86,8 +86,7 @@ async fn removes_an_accident_when_its_only_device_is_deleted(pool: PgPool) {
     let token = server.register_device().await;
     send_report(&server, &token, MOLOZ).await;
 
-    let request = server.build_request(Method::DELETE, "/devices/me");
-    request.bearer_auth(token).send().await.unwrap();
+    server.delete_device(&token).await;
     assert!(list_field(&server, "id").await.is_empty());
 
     server.run_job("purge-incidents").await.unwrap();

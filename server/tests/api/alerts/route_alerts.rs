@@ -166,10 +166,9 @@ async fn keeps_the_repeat_limit_when_a_route_is_followed_again(pool: PgPool) {
 
 #[sqlx::test]
 async fn keeps_the_repeat_limit_after_a_restart(pool: PgPool) {
-    spawn_with_follower(pool.clone())
-        .await
-        .process_reading(13.0)
-        .await;
+    // Stopping `original` would break the connections that its workers added to the shared pool.
+    let original = spawn_with_follower(pool.clone()).await;
+    original.process_reading(13.0).await;
     let restarted = AlertFixture::spawn(pool).await;
 
     restarted.advance_minutes(10);

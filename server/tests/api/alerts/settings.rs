@@ -1,5 +1,4 @@
 use futures_util::future::join_all;
-use reqwest::Method;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
@@ -183,8 +182,7 @@ async fn deletes_settings_and_queued_pushes_with_the_device(pool: PgPool) {
         .await
         .unwrap();
 
-    let request = fixture.server.build_request(Method::DELETE, "/devices/me");
-    request.bearer_auth(device).send().await.unwrap();
+    fixture.server.delete_device(&device).await;
 
     for table_name in [
         "alert_settings",

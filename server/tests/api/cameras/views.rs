@@ -106,8 +106,7 @@ async fn purges_only_the_expired_views(pool: PgPool) {
 async fn deletes_the_views_with_their_device(pool: PgPool) {
     let (server, token) = spawn_with_view(pool).await;
 
-    let request = server.build_request(Method::DELETE, "/devices/me");
-    request.bearer_auth(token).send().await.unwrap();
+    server.delete_device(&token).await;
 
     assert_eq!(get_meydan(&server).await["viewCount"], 0);
 }

@@ -1,4 +1,5 @@
 mod closures;
+mod network_cache;
 mod places;
 mod snapping;
 mod travel_times;
@@ -23,12 +24,16 @@ const AIRPORT_ROAD_START: Point = (40.99998, 39.76856);
 const AIRPORT_JUNCTION: Point = (40.99364, 39.78052);
 const AIRPORT_ROAD_END: Point = (40.98522, 39.81494);
 
-async fn request_plan(server: &TestServer, origin: Point, destination: Point) -> Response {
+fn build_plan_request(origin: Point, destination: Point) -> Value {
     let [origin, destination] =
         [origin, destination].map(|(lat, lng)| json!({ "lat": lat, "lng": lng }));
+    json!({ "origin": origin, "destination": destination })
+}
+
+async fn request_plan(server: &TestServer, origin: Point, destination: Point) -> Response {
     server
         .build_request(Method::POST, "/route-plans")
-        .json(&json!({ "origin": origin, "destination": destination }))
+        .json(&build_plan_request(origin, destination))
         .send()
         .await
         .unwrap()

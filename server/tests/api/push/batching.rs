@@ -39,8 +39,8 @@ fn assert_one_push_per_follower(tokens: &[Value]) {
     assert_eq!(tokens.iter().collect::<HashSet<_>>().len(), FOLLOWER_COUNT);
 }
 
-async fn wait_for_queue_locks(pool: &PgPool) {
-    sqlx::query("SELECT FROM push_queue FOR UPDATE")
+async fn wait_for_batch_lock(pool: &PgPool) {
+    sqlx::query("SELECT pg_advisory_xact_lock(hashtextextended('push-batch', 0))")
         .execute(pool)
         .await
         .unwrap();
@@ -109,7 +109,7 @@ async fn loses_no_push_when_a_dispatcher_is_aborted_during_a_batch(pool: PgPool)
         result = fixture.dispatch_pushes() => panic!("dispatcher returned {result:?} before the abort"),
         () = request_arrival.notified() => {}
     }
-    wait_for_queue_locks(&pool).await;
+    wait_for_batch_lock(&pool).await;
     fixture.dispatch_pushes().await.unwrap();
 
     assert_one_push_per_follower(&fixture.gateway.collect_tokens());

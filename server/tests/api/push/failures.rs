@@ -1,5 +1,4 @@
 use chrono::TimeDelta;
-use reqwest::Method;
 use serde_json::json;
 use sqlx::PgPool;
 use wiremock::ResponseTemplate;
@@ -118,8 +117,7 @@ async fn deletes_a_device_while_the_gateway_stalls_on_its_push(pool: PgPool) {
     let request_arrival = fixture.gateway.stall_next_request().await;
     let delete_during_batch = async {
         request_arrival.notified().await;
-        let request = fixture.server.build_request(Method::DELETE, "/devices/me");
-        request.bearer_auth(bearer_token).send().await.unwrap()
+        fixture.server.delete_device(&bearer_token).await
     };
 
     let response = tokio::select! {

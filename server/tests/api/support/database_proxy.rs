@@ -6,7 +6,16 @@ use tokio::{
     net::{TcpListener, TcpStream},
     sync::{Notify, watch},
 };
-use yoroz_server::database::create_pool;
+use yoroz_server::{database::create_pool, timeouts::Timeouts};
+
+use super::TestServer;
+
+/// The server gets a production pool that reaches the database of `pool` through the proxy.
+pub async fn spawn_behind_proxy(pool: &PgPool, timeouts: Timeouts) -> (TestServer, DatabaseProxy) {
+    let proxy = DatabaseProxy::spawn(pool).await;
+    let server = TestServer::spawn_with_timeouts(proxy.create_pool(timeouts), &[], timeouts).await;
+    (server, proxy)
+}
 
 /// A TCP proxy in front of the test's database, which simulates an outage.
 pub struct DatabaseProxy {
@@ -17,7 +26,7 @@ pub struct DatabaseProxy {
 }
 
 impl DatabaseProxy {
-    pub async fn spawn(pool: &PgPool) -> Self {
+    async fn spawn(pool: &PgPool) -> Self {
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
         let proxy = Self {
             address: listener.local_addr().unwrap(),
@@ -40,13 +49,13 @@ impl DatabaseProxy {
         proxy
     }
 
-    pub fn create_pool(&self) -> PgPool {
+    fn create_pool(&self, timeouts: Timeouts) -> PgPool {
         let options = self
             .options
             .clone()
             .host("127.0.0.1")
             .port(self.address.port());
-        create_pool(options)
+        create_pool(options, timeouts)
     }
 
     /// While `is_available` is false, open connections are closed and new ones are dropped.

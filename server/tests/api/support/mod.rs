@@ -1,10 +1,17 @@
 mod clock;
 mod database_proxy;
 mod server;
+mod timeouts;
 
 use serde_json::{Value, json};
+use sqlx::{PgPool, PgTransaction};
 
-pub use self::{clock::START_TIME, database_proxy::DatabaseProxy, server::TestServer};
+pub use self::{
+    clock::START_TIME,
+    database_proxy::{DatabaseProxy, spawn_behind_proxy},
+    server::TestServer,
+    timeouts::{LONG_TIMEOUTS, SHORT_TIMEOUT, WAIT_TIMEOUT},
+};
 
 /// A `json` traffic item measured at [`START_TIME`].
 pub fn build_reading(route_id: &str, current_min: f64) -> Value {
@@ -23,6 +30,11 @@ pub fn collect_field(list: &Value, field: &str) -> Vec<Value> {
         .iter()
         .map(|item| item[field].clone())
         .collect()
+}
+
+/// Blocks every registration until the returned transaction ends.
+pub async fn lock_devices_table(pool: &PgPool) -> PgTransaction<'static> {
+    pool.begin_with("BEGIN; LOCK TABLE devices").await.unwrap()
 }
 
 /// Asserts a problem+json response and returns its body.

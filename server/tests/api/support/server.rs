@@ -1,20 +1,16 @@
 use std::{net::SocketAddr, sync::Arc};
 
 use clap::Parser;
-use reqwest::{Method, RequestBuilder};
+use reqwest::{Method, RequestBuilder, Response};
 use serde_json::{Value, json};
 use sqlx::PgPool;
 use wiremock::{Mock, MockServer, ResponseTemplate, matchers::path_regex};
 use yoroz_server::{
-    application::ApiServer,
-    config::Config,
-    context::{AppContext, OUTBOUND_REQUEST_TIMEOUT, build_http_client},
-    features::create_features,
-    feeds::Feed,
-    snapshots::SnapshotPublisher,
+    application::ApiServer, config::Config, context::AppContext, features::create_features,
+    feeds::Feed, snapshots::SnapshotPublisher, timeouts::Timeouts,
 };
 
-use super::clock::ManualClock;
+use super::{LONG_TIMEOUTS, WAIT_TIMEOUT, clock::ManualClock};
 
 /// The HTTP server without its background loops: a test runs jobs and rebuilds explicitly.
 pub struct TestServer {
@@ -33,6 +29,10 @@ impl TestServer {
 
     /// `settings` are in flag form, such as `--traffic-feed-format=datex`.
     pub async fn spawn_with(pool: PgPool, settings: &[&str]) -> Self {
+        Self::spawn_with_timeouts(pool, settings, LONG_TIMEOUTS).await
+    }
+
+    pub async fn spawn_with_timeouts(pool: PgPool, settings: &[&str], timeouts: Timeouts) -> Self {
         let feed_server = MockServer::builder().start().await;
         let base_arguments = [
             "yoroz-server",
@@ -53,12 +53,10 @@ impl TestServer {
             .chain(feed_urls);
 
         let clock = Arc::new(ManualClock::new());
+        let config = Config::try_parse_from(arguments).unwrap();
         let context = AppContext {
-            config: Arc::new(Config::try_parse_from(arguments).unwrap()),
-            pool,
             clock: clock.clone(),
-            http_client: build_http_client(OUTBOUND_REQUEST_TIMEOUT).unwrap(),
-            shutdown: Default::default(),
+            ..AppContext::new(config, timeouts, pool).unwrap()
         };
         let ApiServer {
             address,
@@ -79,6 +77,9 @@ impl TestServer {
         self.context
             .http_client
             .request(method, format!("http://{}{path}", self.address))
+            .timeout(WAIT_TIMEOUT)
+            // The server can close a kept-alive connection just as the client reuses it.
+            .header("connection", "close")
     }
 
     /// Rebuilds the snapshots, then returns the body of a successful GET.
@@ -100,13 +101,24 @@ impl TestServer {
             .clone()
     }
 
+    pub fn build_registration(&self) -> RequestBuilder {
+        self.build_request(Method::POST, "/devices")
+            .json(&json!({ "platform": "ios" }))
+    }
+
+    pub async fn send_registration(&self) -> Response {
+        self.build_registration().send().await.unwrap()
+    }
+
     /// Registers an iOS device and returns its token.
     pub async fn register_device(&self) -> String {
-        let request = self
-            .build_request(Method::POST, "/devices")
-            .json(&json!({ "platform": "ios" }));
-        let credentials: Value = request.send().await.unwrap().json().await.unwrap();
+        let credentials: Value = self.send_registration().await.json().await.unwrap();
         credentials["token"].as_str().unwrap().to_owned()
+    }
+
+    pub async fn delete_device(&self, token: &str) -> Response {
+        let request = self.build_request(Method::DELETE, "/devices/me");
+        request.bearer_auth(token).send().await.unwrap()
     }
 
     pub async fn run_job(&self, name: &str) -> anyhow::Result<()> {
