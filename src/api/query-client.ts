@@ -67,7 +67,12 @@ export async function persistListQueries(queryClient: QueryClient): Promise<void
     buster: Constants.expoConfig?.version,
   };
   // The library deletes an unreadable cache before it rejects.
-  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
+  await persistQueryClientRestore({
+    ...options,
+    maxAge: Infinity,
+    // By default a restored list that nothing requests is deleted after 5 minutes.
+    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+  }).catch(() => undefined);
   persistQueryClientSubscribe({
     ...options,
     // The default would drop a list as soon as one refresh of it fails.
