@@ -4,7 +4,7 @@ import { screen } from 'expo-router/testing-library';
 import { useEntitlementStore } from '@/stores/entitlement';
 import { buildStreamUrl } from '@test/builders/camera';
 import { renderWithCameras } from '@test/cameras';
-import { exhaustRetries, getPlayers, playStreams } from '@test/fakes/expo-video';
+import { exhaustRetries, failStream, getPlayers, playStreams } from '@test/fakes/expo-video';
 import { pressButton } from '@test/press-button';
 import { terminateApp } from '@test/render-app';
 
@@ -95,6 +95,14 @@ describe('sound', () => {
     await renderMultiView(TWO_IDS);
 
     await exhaustRetries(buildStreamUrl('meydan'));
+
+    expectSoundFrom('ganita');
+  });
+
+  it('moves without waiting for the retries of the failed stream', async () => {
+    await renderMultiView(TWO_IDS);
+
+    await failStream(buildStreamUrl('meydan'));
 
     expectSoundFrom('ganita');
   });

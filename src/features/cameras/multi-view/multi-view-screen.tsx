@@ -18,14 +18,14 @@ import { useMultiView } from './use-multi-view';
 import { useUnmutedCamera } from './use-unmuted-camera';
 
 function openPicker(): void {
-  router.push('/camera-picker');
+  router.navigate('/camera-picker');
 }
 
 export function MultiViewScreen() {
   const { t } = useTranslation();
   const { query, cameras } = useCameras();
   const { selectedCameras, limit, removeCamera } = useMultiView(cameras);
-  const { unmutedCameraId, setUnavailable } = useUnmutedCamera(selectedCameras);
+  const { unmutedCameraId, setFailing } = useUnmutedCamera(selectedCameras);
 
   function renderStreams() {
     if (selectedCameras.length === 0) return <EmptyMultiView />;
@@ -37,7 +37,7 @@ export function MultiViewScreen() {
             camera={camera}
             isMuted={camera.id !== unmutedCameraId}
             onRemove={() => removeCamera(camera.id)}
-            onUnavailableChange={(isUnavailable) => setUnavailable(camera.id, isUnavailable)}
+            onFailingChange={(isFailing) => setFailing(camera.id, isFailing)}
           />
         ))}
         <AddCameraButton streamCount={selectedCameras.length} limit={limit} onAdd={openPicker} />

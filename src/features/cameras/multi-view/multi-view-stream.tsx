@@ -8,19 +8,20 @@ import { corners, createThemedStyles, spacing } from '@/theme';
 import type { Camera } from '../camera-rules';
 import { CameraStream } from '../stream/camera-stream';
 import { SoundButton } from '../stream/sound-button';
+import { isStreamFailing } from '../stream/use-stream-state';
 
 interface MultiViewStreamProps {
   camera: Camera;
   isMuted: boolean;
   onRemove: () => void;
-  onUnavailableChange: (isUnavailable: boolean) => void;
+  onFailingChange: (isFailing: boolean) => void;
 }
 
 export function MultiViewStream({
   camera,
   isMuted,
   onRemove,
-  onUnavailableChange,
+  onFailingChange,
 }: MultiViewStreamProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -41,7 +42,7 @@ export function MultiViewStream({
             onPress={() => setUnmutedCameraId(camera.id)}
           />
         }
-        onUnavailableChange={onUnavailableChange}
+        onStateChange={(state) => onFailingChange(isStreamFailing(state))}
         style={corners.card}
       />
       {!isMuted && <View style={[StyleSheet.absoluteFill, styles.outline]} />}

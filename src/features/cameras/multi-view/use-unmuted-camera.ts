@@ -7,10 +7,10 @@ import type { Camera } from '../camera-rules';
 /** The one stream with sound: the user's choice while it is playable, else the first playable one. */
 export function useUnmutedCamera(selectedCameras: Camera[]) {
   const storedId = useCameraPreferencesStore((state) => state.unmutedCameraId);
-  const [unavailableById, setUnavailableById] = useState<Record<string, boolean>>({});
+  const [failingById, setFailingById] = useState<Record<string, boolean>>({});
 
   const candidates = selectedCameras.filter(
-    ({ id, streamUrl }) => streamUrl !== null && !unavailableById[id],
+    ({ id, streamUrl }) => streamUrl !== null && !failingById[id],
   );
   const unmutedCamera =
     candidates.find(({ id }) => id === storedId) ??
@@ -23,9 +23,9 @@ export function useUnmutedCamera(selectedCameras: Camera[]) {
     if (unmutedCameraId) setUnmutedCameraId(unmutedCameraId);
   }, [unmutedCameraId]);
 
-  function setUnavailable(cameraId: string, isUnavailable: boolean): void {
-    setUnavailableById((current) => ({ ...current, [cameraId]: isUnavailable }));
+  function setFailing(cameraId: string, isFailing: boolean): void {
+    setFailingById((current) => ({ ...current, [cameraId]: isFailing }));
   }
 
-  return { unmutedCameraId, setUnavailable };
+  return { unmutedCameraId, setFailing };
 }

@@ -38,7 +38,7 @@ export function CameraPlayer({ camera, cameras }: CameraPlayerProps) {
             onPress={() => setIsMuted(!isMuted)}
           />
         }
-        onUnavailableChange={setIsUnavailable}
+        onStateChange={({ phase }) => setIsUnavailable(phase === 'unavailable')}
         style={styles.stream}
       />
       <PlayerActions camera={camera} cameras={cameras} />

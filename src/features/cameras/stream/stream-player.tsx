@@ -14,7 +14,12 @@ import { StreamUnavailable } from './stream-unavailable';
 import { StreamVideo } from './stream-video';
 import { useFullscreen } from './use-fullscreen';
 import { useRecordView } from './use-record-view';
-import { type PlaybackEvent, useStreamState } from './use-stream-state';
+import {
+  isStreamFailing,
+  type PlaybackEvent,
+  type StreamState,
+  useStreamState,
+} from './use-stream-state';
 import { CameraStill } from '../tiles/camera-still';
 
 export interface StreamPlayerProps {
@@ -25,7 +30,7 @@ export interface StreamPlayerProps {
   /** Replaces the status in the pill. */
   title?: string;
   hasFullscreenButton?: boolean;
-  onUnavailableChange?: (isUnavailable: boolean) => void;
+  onStateChange: (state: StreamState) => void;
 }
 
 /** Plays `url` with retries, and only while the screen is in view. */
@@ -36,7 +41,7 @@ export function StreamPlayer({
   soundButton,
   title,
   hasFullscreenButton,
-  onUnavailableChange,
+  onStateChange,
 }: StreamPlayerProps) {
   const { t } = useTranslation();
   const viewRef = useRef<VideoView>(null);
@@ -47,10 +52,9 @@ export function StreamPlayer({
   const [state, dispatch] = useStreamState(camera.status === 'online');
   const recordView = useRecordView(camera.id);
   const isInView = isFocused && (isForeground || isFullscreen);
-  const isUnavailable = state.phase === 'unavailable';
 
-  const reportAvailability = useEffectEvent(() => onUnavailableChange?.(isUnavailable));
-  useEffect(() => reportAvailability(), [isUnavailable]);
+  const reportState = useEffectEvent(onStateChange);
+  useEffect(() => reportState(state), [state]);
 
   useEffect(() => {
     if (!isInView) dispatch('buffering');
@@ -63,7 +67,7 @@ export function StreamPlayer({
     dispatch(event);
   }
 
-  if (isUnavailable) {
+  if (state.phase === 'unavailable') {
     return <StreamUnavailable camera={camera} onRetry={() => dispatch('restartRequested')} />;
   }
   return (
@@ -85,7 +89,7 @@ export function StreamPlayer({
         />
       )}
       <StreamOverlay state={state} title={title}>
-        {soundButton}
+        {!isStreamFailing(state) && soundButton}
         {hasFullscreenButton && (
           <IconButton
             icon="expand"

@@ -18,6 +18,11 @@ type StreamEvent = PlaybackEvent | 'backoffEnded' | 'restartRequested';
 
 const INITIAL_STATE: StreamState = { phase: 'loading', retryCount: 0 };
 
+/** True from a failure until the stream plays again or restarts. */
+export function isStreamFailing({ phase, retryCount }: StreamState): boolean {
+  return retryCount > 0 && phase !== 'playing';
+}
+
 function reduceStreamState(state: StreamState, event: StreamEvent): StreamState {
   const { phase, retryCount } = state;
   if (phase === 'unavailable') return event === 'restartRequested' ? INITIAL_STATE : state;
