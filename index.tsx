@@ -8,7 +8,7 @@ import type { Services } from '@/services';
 import { loadCarScreen } from '@/services/native/load-car-screen';
 import { phoneLocation } from '@/services/native/phone-location';
 import { PhoneMapView } from '@/services/native/phone-map-view';
-import { phonePush } from '@/services/native/phone-push';
+import { createPhonePush } from '@/services/native/phone-push';
 import { PhoneTimePicker } from '@/services/native/phone-time-picker';
 import { secureCredentialStore } from '@/services/native/secure-credential-store';
 import { storeBilling } from '@/services/native/store-billing';
@@ -21,7 +21,7 @@ const services: Services = {
   backend: createBackend(apiUrl, secureCredentialStore),
   billing: storeBilling,
   location: phoneLocation,
-  push: phonePush,
+  push: createPhonePush(),
   AdSlot: PremiumAdBanner,
   TimePicker: PhoneTimePicker,
   MapView: PhoneMapView,

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { phonePush } from './phone-push';
+import { createPhonePush } from './phone-push';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
@@ -22,6 +22,12 @@ const DENIED = { status: 'denied', granted: false, canAskAgain: false };
 const ROUTE_URL = 'yoroz://routes/coastal-westbound';
 
 const nativeModule = jest.mocked(Notifications);
+
+let phonePush;
+
+beforeEach(() => {
+  phonePush = createPhonePush();
+});
 
 function buildResponse({ date = 1, data = { url: ROUTE_URL } } = {}) {
   return {
@@ -67,6 +73,15 @@ describe('register', () => {
     const channelIds = nativeModule.setNotificationChannelAsync.mock.calls.map(([id]) => id);
     expect(channelIds).toEqual(Platform.OS === 'android' ? ['alerts'] : []);
   });
+});
+
+it('reports a refused prompt as denied although Android would prompt again', async () => {
+  nativeModule.getPermissionsAsync.mockResolvedValue(NOT_ASKED_ON_ANDROID);
+  nativeModule.requestPermissionsAsync.mockResolvedValue(NOT_ASKED_ON_ANDROID);
+
+  await phonePush.register();
+
+  await expect(phonePush.getPermission()).resolves.toBe('denied');
 });
 
 describe('onReceive', () => {
