@@ -91,10 +91,22 @@ describe('Android', () => {
     expect(findMatches(readShortcuts(), /android:data="(.+?)"/g)).toEqual(APP_LINKS);
   });
 
-  it('targets the main activity', () => {
+  it('targets the shortcut activity', () => {
     const targetClasses = findMatches(readShortcuts(), /android:targetClass="(.+?)"/g);
 
-    expect(new Set(targetClasses)).toEqual(new Set(['app.yoroz.trabzon.MainActivity']));
+    expect(new Set(targetClasses)).toEqual(new Set(['app.yoroz.shortcuts.ShortcutActivity']));
+  });
+
+  it('gives the shortcut activity its own task', () => {
+    expect(project.readFile('android/app/src/main/AndroidManifest.xml')).toMatch(
+      /"app\.yoroz\.shortcuts\.ShortcutActivity"[^>]* android:taskAffinity=""/,
+    );
+  });
+
+  it('compiles the shortcut activity in the app module', () => {
+    expect(
+      project.readFile('android/app/src/main/java/app/yoroz/shortcuts/ShortcutActivity.kt'),
+    ).toContain('class ShortcutActivity');
   });
 
   it('binds every shortcut to OPEN_APP_FEATURE', () => {

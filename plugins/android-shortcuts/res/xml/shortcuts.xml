@@ -5,7 +5,7 @@
     <intent
       android:action="android.intent.action.VIEW"
       android:targetPackage="${applicationId}"
-      android:targetClass="${applicationId}.MainActivity" />
+      android:targetClass="app.yoroz.shortcuts.ShortcutActivity" />
   </capability>
 
   <shortcut
@@ -16,7 +16,7 @@
       android:action="android.intent.action.VIEW"
       android:data="yoroz://voice/traffic"
       android:targetPackage="${applicationId}"
-      android:targetClass="${applicationId}.MainActivity" />
+      android:targetClass="app.yoroz.shortcuts.ShortcutActivity" />
     <capability-binding android:key="actions.intent.OPEN_APP_FEATURE">
       <parameter-binding android:key="feature" android:value="@array/shortcut_traffic_names" />
     </capability-binding>
@@ -30,7 +30,7 @@
       android:action="android.intent.action.VIEW"
       android:data="yoroz://voice/route"
       android:targetPackage="${applicationId}"
-      android:targetClass="${applicationId}.MainActivity" />
+      android:targetClass="app.yoroz.shortcuts.ShortcutActivity" />
     <capability-binding android:key="actions.intent.OPEN_APP_FEATURE">
       <parameter-binding android:key="feature" android:value="@array/shortcut_route_names" />
     </capability-binding>
@@ -44,7 +44,7 @@
       android:action="android.intent.action.VIEW"
       android:data="yoroz://cameras"
       android:targetPackage="${applicationId}"
-      android:targetClass="${applicationId}.MainActivity" />
+      android:targetClass="app.yoroz.shortcuts.ShortcutActivity" />
     <capability-binding android:key="actions.intent.OPEN_APP_FEATURE">
       <parameter-binding android:key="feature" android:value="@array/shortcut_cameras_names" />
     </capability-binding>
@@ -58,7 +58,7 @@
       android:action="android.intent.action.VIEW"
       android:data="yoroz://planner"
       android:targetPackage="${applicationId}"
-      android:targetClass="${applicationId}.MainActivity" />
+      android:targetClass="app.yoroz.shortcuts.ShortcutActivity" />
     <capability-binding android:key="actions.intent.OPEN_APP_FEATURE">
       <parameter-binding android:key="feature" android:value="@array/shortcut_planner_names" />
     </capability-binding>
