@@ -25,6 +25,7 @@ const config: ExpoConfig = {
       ios: {
         NSLocationWhenInUseUsageDescription:
           'En yakın nöbetçi eczaneyi bulmak, rota planlamak ve kaza bildirmek için konumunuz kullanılır.',
+        NSMotionUsageDescription: 'Yoroz hareket verilerinizi kullanmaz.',
       },
     },
   },
@@ -62,6 +63,8 @@ const config: ExpoConfig = {
           'Your location is used to find the nearest duty pharmacy, plan a route and report an accident.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        // Never requested. The key stays because the library links Core Motion.
+        motionUsagePermission: 'Yoroz does not use your motion data.',
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
