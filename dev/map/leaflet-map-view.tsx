@@ -73,7 +73,8 @@ function Viewport({ focus, padding, onPress, onScaleChange }: MapViewProps) {
   });
 
   useEffect(() => {
-    // A map on a hidden screen has no size to fit into until the screen is shown.
+    // A map on a hidden screen has no size to fit into until the screen is shown. Its header,
+    // which is part of `padding.top`, is measured after that.
     const observer = new ResizeObserver(([entry]) => {
       if (!entry?.contentRect.height) return;
       observer.disconnect();
@@ -81,7 +82,7 @@ function Viewport({ focus, padding, onPress, onScaleChange }: MapViewProps) {
     });
     observer.observe(map.getContainer());
     return () => observer.disconnect();
-  }, [focus, map]);
+  }, [focus, map, padding.top]);
 
   return null;
 }

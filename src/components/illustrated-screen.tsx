@@ -8,8 +8,13 @@ import { createThemedStyles, spacing } from '@/theme';
 
 import { ScreenScrollView, type ScreenScrollViewProps } from './screen-scroll-view';
 
+interface IllustratedScreenProps extends Omit<ScreenScrollViewProps, 'ref'> {
+  /** The height of a transparent header, which the backdrop then covers too. */
+  headerHeight?: number;
+}
+
 /** A screen whose first child is a picture beneath the status bar, which gains a backdrop on scroll. */
-export function IllustratedScreen(props: Omit<ScreenScrollViewProps, 'ref'>) {
+export function IllustratedScreen({ headerHeight, ...props }: IllustratedScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -26,7 +31,7 @@ export function IllustratedScreen(props: Omit<ScreenScrollViewProps, 'ref'>) {
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.lg)}
         {...props}
       />
-      {isScrolled && <View style={[styles.statusBarBackdrop, { height: insets.top }]} />}
+      {isScrolled && <View style={[styles.backdrop, { height: headerHeight ?? insets.top }]} />}
       {isFocused && !isScrolled && <StatusBar style="light" />}
     </View>
   );
@@ -35,7 +40,7 @@ export function IllustratedScreen(props: Omit<ScreenScrollViewProps, 'ref'>) {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1 },
   content: { paddingTop: 0 },
-  statusBarBackdrop: {
+  backdrop: {
     position: 'absolute',
     top: 0,
     right: 0,

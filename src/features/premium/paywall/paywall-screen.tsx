@@ -1,4 +1,5 @@
 import { router, Stack, useLocalSearchParams } from 'expo-router';
+import { useHeaderHeight } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -20,12 +21,13 @@ import { useStoreActions } from './use-store-actions';
 export function PaywallScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams();
+  const headerHeight = useHeaderHeight();
   const isPremium = useIsPremium();
   const { notice, runningAction, runAction } = useStoreActions();
   const isNewSubscriber = notice === 'purchased' || notice === 'restored';
 
   return (
-    <IllustratedScreen>
+    <IllustratedScreen headerHeight={headerHeight}>
       {/* Hiding the header instead would remount the modal on iOS. */}
       <Stack.Screen options={{ headerTransparent: true, headerLeft: () => <CloseButton /> }} />
       <PaywallHeader />
