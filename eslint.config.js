@@ -82,6 +82,20 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use router.navigate, which opens one screen for a double tap.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**'],
     rules: { 'no-restricted-globals': ['error', 'document', 'localStorage', 'window'] },
   },
 ]);

@@ -2,6 +2,9 @@
 export function recordSpeech(page) {
   return page.addInitScript(() => {
     globalThis.spokenTexts = [];
-    speechSynthesis.speak = (utterance) => globalThis.spokenTexts.push(utterance.text);
+    speechSynthesis.speak = (utterance) => {
+      globalThis.spokenTexts.push(utterance.text);
+      utterance.dispatchEvent(new Event('start'));
+    };
   });
 }

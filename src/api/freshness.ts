@@ -1,7 +1,7 @@
 import { getAgeMs } from '@/lib/time';
 
 /** `refreshing` is cached data whose first request since launch or resume is still pending. */
-export type StaleCause = 'offline' | 'unreachable' | 'outdated' | 'refreshing';
+type StaleCause = 'offline' | 'unreachable' | 'outdated' | 'refreshing';
 
 export type Freshness =
   | { status: 'loading' }

@@ -1,1 +1,1 @@
-export { addInvocationId as redirectSystemPath } from '@/features/voice/invocation-id';
+export { redirectSystemPath } from '@/features/navigation/redirect-system-path';

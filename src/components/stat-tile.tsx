@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { type Freshness, isAwaitingResponse } from '@/api/freshness';
+import { MISSING_VALUE } from '@/lib/text';
 import { type ColorName, corners, spacing, useTheme } from '@/theme';
 
 import { Icon, type IconName } from './icon';
@@ -20,7 +21,7 @@ interface StatTileProps {
 /** A tile has no room for a stale label, so it shows `value` only when all its sources are live. */
 export function formatLiveValue(value: string, sources: Freshness[]): string | undefined {
   if (sources.some(isAwaitingResponse)) return undefined;
-  return sources.every(({ status }) => status === 'live') ? value : '–';
+  return sources.every(({ status }) => status === 'live') ? value : MISSING_VALUE;
 }
 
 /** One of a row of equally wide tiles. */

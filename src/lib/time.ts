@@ -21,6 +21,11 @@ export function getMillisecondsSinceMidnight(instant: Instant): number {
   return toLocalDate(instant).getTime() % DAY_MS;
 }
 
+export function isNight(instant: Instant): boolean {
+  const hour = toLocalDate(instant).getHours();
+  return hour < 6 || hour >= 20;
+}
+
 export function formatClockTime(instant: Instant): string {
   return lightFormat(toLocalDate(instant), 'HH:mm');
 }

@@ -52,7 +52,7 @@ export interface CarListTemplate extends CarVisibilityHandlers {
   title: string;
 }
 
-export interface CarListHandle {
+interface CarListHandle {
   /** Does nothing once the list is closed. */
   setRows: (rows: CarRow[]) => void;
 }

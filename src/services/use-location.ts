@@ -7,7 +7,7 @@ import type { PermissionStatus } from './location';
 
 const PERMISSION_QUERY_KEY = ['location-permission'];
 
-export type PositionResult =
+type PositionResult =
   { status: 'found'; position: Position } | { status: 'denied' | 'unavailable' };
 
 interface LocationAccess {

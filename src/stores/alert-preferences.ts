@@ -42,7 +42,7 @@ export const useAlertPreferencesStore = createPersistedStore({
   },
 });
 
-export type AlertPreferences = ReturnType<typeof useAlertPreferencesStore.getState>;
+type AlertPreferences = ReturnType<typeof useAlertPreferencesStore.getState>;
 
 export function hasAnyAlert(preferences: AlertPreferences): boolean {
   return (

@@ -21,12 +21,15 @@ export function FollowedRoutesCard() {
       <ListRow
         icon="notifications"
         title={t('alerts.routes.title')}
-        onPress={() => router.push('/alerts')}
+        onPress={() => router.navigate('/alerts')}
       />
       {routeIds.length === 0 ? (
         <SeparatedRows>
           <HintRow text={t('alerts.routes.emptyMessage')} />
-          <ActionRow label={t('alerts.routes.add')} onPress={() => router.push('/follow-routes')} />
+          <ActionRow
+            label={t('alerts.routes.add')}
+            onPress={() => router.navigate('/follow-routes')}
+          />
         </SeparatedRows>
       ) : (
         <QueryContent query={query} skeleton={<SkeletonRows rowCount={routeIds.length} />}>

@@ -18,7 +18,7 @@ import { useLockedOrder } from './use-locked-order';
 const MOST_WATCHED_COUNT = 8;
 
 function openCameraList(): void {
-  router.push('/cameras');
+  router.navigate('/cameras');
 }
 
 /** The most-watched row and the favourites row. */

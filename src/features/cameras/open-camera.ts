@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openCamera(cameraId: string): void {
-  router.push({ pathname: '/cameras/[id]', params: { id: cameraId } });
+  router.navigate({ pathname: '/cameras/[id]', params: { id: cameraId } });
 }

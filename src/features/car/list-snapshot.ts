@@ -5,6 +5,7 @@ import type { Incident } from '@/features/incidents/use-incidents';
 import type { Route } from '@/features/routes/route-rules';
 import { getLanguage } from '@/i18n';
 import { formatTimestamp } from '@/i18n/format';
+import { joinDetails } from '@/lib/text';
 import type { ColorName } from '@/theme';
 
 export interface ListSnapshot<List> {
@@ -24,10 +25,6 @@ export interface TrafficSnapshot {
 export interface Status {
   text: string;
   color: ColorName;
-}
-
-export function joinDetails(...details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 /** Gives a clock time instead of an age, which would become wrong when timers stop. */

@@ -17,7 +17,7 @@ import { createRoutesQuery } from '@/features/routes/use-routes';
 import type { ListSnapshot, TrafficSnapshot } from './list-snapshot';
 
 /** Reads the phone's query cache without React. */
-export interface Source<Snapshot> {
+interface Source<Snapshot> {
   /** Never rejects: a failure shows in the next snapshot. */
   fetchLatest: () => Promise<unknown>;
   getSnapshot: (now: number) => Snapshot;

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { getLanguage } from '@/i18n';
 import { formatLocalDate, formatTimestamp } from '@/i18n/format';
+import { joinDetails } from '@/lib/text';
 import { DAY_MS, formatClockTime } from '@/lib/time';
 
 import { type Flight, getDisplayedTime, hasTimeChanged } from './flight-rules';
@@ -55,7 +56,7 @@ export function listFlightDetails(flight: Flight, t: TFunction): string[] {
 }
 
 export function formatFlightDetails(flight: Flight, t: TFunction): string {
-  return listFlightDetails(flight, t).join(' · ');
+  return joinDetails(...listFlightDetails(flight, t));
 }
 
 /** The whole row as one sentence, for screen readers. */

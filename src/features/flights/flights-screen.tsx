@@ -29,7 +29,7 @@ export function FlightsScreen() {
           shape="pill"
           icon="map"
           label={t('flights.aircraft.title')}
-          onPress={() => router.push('/aircraft')}
+          onPress={() => router.navigate('/aircraft')}
         />
       }
     >

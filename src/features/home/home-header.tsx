@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { toLocalDate } from '@/lib/time';
+import { isNight, toLocalDate } from '@/lib/time';
 import { useNow } from '@/lib/use-now';
 import { applyOpacity, skyShadeColors, spacing, useTheme } from '@/theme';
 import dayImage from '@assets/images/hero-day.webp';
@@ -25,8 +25,8 @@ const ILLUSTRATIONS = {
 };
 
 function getTimeOfDay(now: number): keyof typeof ILLUSTRATIONS {
+  if (isNight(now)) return 'night';
   const hour = toLocalDate(now).getHours();
-  if (hour < 6 || hour >= 20) return 'night';
   if (hour < 10) return 'morning';
   return hour < 17 ? 'day' : 'evening';
 }

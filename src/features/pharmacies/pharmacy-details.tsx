@@ -6,6 +6,7 @@ import { CardBody } from '@/components/card';
 import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { formatDistance } from '@/i18n/format';
+import { joinDetails } from '@/lib/text';
 import { formatClockTime } from '@/lib/time';
 import { spacing, useFontScale } from '@/theme';
 
@@ -27,7 +28,7 @@ export function PharmacyDetails({ pharmacy, isNearest, isCompact }: PharmacyDeta
   const { t } = useTranslation();
   const fontScale = useFontScale();
   const { name, district, address, landmark, distanceM, hasDutyEnded } = pharmacy;
-  const subtitle = joinTexts(isCompact ? [district, landmark ?? address] : [district], ' · ');
+  const subtitle = joinDetails(district, isCompact && (landmark ?? address));
   const distance = distanceM === null ? null : formatDistance(distanceM, t);
   const dutyEndKey = hasDutyEnded ? 'pharmacies.duty.ended' : 'pharmacies.duty.endsEarly';
   const dutyEnd = hasEarlyDutyEnd(pharmacy)
@@ -48,7 +49,11 @@ export function PharmacyDetails({ pharmacy, isNearest, isCompact }: PharmacyDeta
 
   return (
     <CardBody style={styles.body}>
-      <View accessible accessibilityLabel={joinTexts(spokenTexts, ', ')} style={styles.details}>
+      <View
+        accessible
+        accessibilityLabel={spokenTexts.filter(Boolean).join(', ')}
+        style={styles.details}
+      >
         <View style={styles.header}>
           <View style={[styles.title, { flexBasis: TITLE_BASIS * fontScale }]}>
             <Text variant="section" color={hasDutyEnded ? 'textSecondary' : 'text'}>
@@ -79,10 +84,6 @@ export function PharmacyDetails({ pharmacy, isNearest, isCompact }: PharmacyDeta
       <PharmacyActions pharmacy={pharmacy} isNearest={isNearest} />
     </CardBody>
   );
-}
-
-function joinTexts(texts: (string | null)[], separator: string): string {
-  return texts.filter(Boolean).join(separator);
 }
 
 function Note({ icon, text }: { icon: IconName; text: string | null }) {

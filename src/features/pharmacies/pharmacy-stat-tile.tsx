@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StatTile } from '@/components/stat-tile';
 import { formatDistance } from '@/i18n/format';
+import { MISSING_VALUE } from '@/lib/text';
 
 import { usePharmacies } from './use-pharmacies';
 
@@ -13,7 +14,7 @@ export function PharmacyStatTile() {
 
   function formatValue(): string | undefined {
     if (freshness.status === 'loading') return undefined;
-    if (freshness.status === 'no-data' || outdatedDutyDate) return '–';
+    if (freshness.status === 'no-data' || outdatedDutyDate) return MISSING_VALUE;
     return nearestPharmacy ? formatDistance(nearestPharmacy.distanceM, t) : String(openCount);
   }
 

@@ -18,7 +18,7 @@ const FIELD_ICONS = {
 } as const;
 
 export function openPlacePicker(field: EndpointField): void {
-  router.push({ pathname: '/place-picker', params: { field } });
+  router.navigate({ pathname: '/place-picker', params: { field } });
 }
 
 function formatEndpoint(endpoint: Endpoint, t: TFunction): string {

@@ -1,5 +1,6 @@
 import { createListQuery, useListQuery } from '@/api/list-query';
 import type { Schemas } from '@/api/types';
+import { compareByName } from '@/lib/text';
 import { useServices } from '@/services';
 
 export type Place = Schemas['Place'];
@@ -11,7 +12,5 @@ export function usePlaces() {
 
 /** The places of one kind, in Turkish alphabetical order. */
 export function selectPlaces(places: Place[], kind: Place['kind']): Place[] {
-  return places
-    .filter((place) => place.kind === kind)
-    .sort((left, right) => left.name.localeCompare(right.name, 'tr'));
+  return places.filter((place) => place.kind === kind).sort(compareByName);
 }

@@ -1,5 +1,5 @@
 import { Icon, type IconName } from '@/components/icon';
-import { toLocalDate } from '@/lib/time';
+import { isNight } from '@/lib/time';
 import type { ColorName } from '@/theme';
 
 import type { WeatherCondition } from './plateau-rules';
@@ -26,11 +26,6 @@ const NIGHT_GLYPHS: Record<WeatherCondition, Glyph> = {
   clear: { name: 'moon', color: 'accent' },
   partly_cloudy: { name: 'cloudy-night', color: 'accent' },
 };
-
-function isNight(timestamp: string): boolean {
-  const hour = toLocalDate(timestamp).getHours();
-  return hour < 6 || hour >= 20;
-}
 
 interface ConditionIconProps {
   condition: WeatherCondition | null;

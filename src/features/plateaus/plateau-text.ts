@@ -1,10 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import { formatAge } from '@/i18n/format';
+import { MISSING_VALUE } from '@/lib/text';
 
 import { type ForecastDay, isReadingFresh } from './plateau-rules';
-
-export const MISSING_VALUE = '–';
 
 /** Gives `9°`, `0°` or `−4°`, with a minus sign instead of a hyphen. */
 export function formatTemperature(tempC: number | null): string {

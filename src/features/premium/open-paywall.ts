@@ -14,5 +14,5 @@ export type Benefit = (typeof BENEFITS)[number];
 
 /** The paywall lists `benefit` first. */
 export function openPaywall(benefit?: Benefit): void {
-  router.push({ pathname: '/premium', params: { benefit } });
+  router.navigate({ pathname: '/premium', params: { benefit } });
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatAge } from '@/i18n/format';
+import { joinDetails } from '@/lib/text';
 import { useNow } from '@/lib/use-now';
 import { useFollowStatus } from '@/stores/alert-preferences';
 
@@ -26,7 +27,7 @@ export function RouteRow({ route }: { route: Route }) {
           ? undefined
           : { icon: FOLLOW_ICONS[followStatus], label: t(`alerts.follow.${followStatus}`) }
       }
-      subtitle={[formatDirection(route), staleAge].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(formatDirection(route), staleAge)}
       level={getFlowLevel(route, now)}
       badgeLabel={t(`routes.level.${route.level ?? 'unknown'}`)}
       minutes={getRouteMinutes(route)}

@@ -52,7 +52,7 @@ export const TravelTimeRow = memo(function TravelTimeRow({
   return (
     <Touchable
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
-      onPress={() => router.push({ pathname: '/routes/[id]', params: { id: routeId } })}
+      onPress={() => router.navigate({ pathname: '/routes/[id]', params: { id: routeId } })}
       style={styles.row}
     >
       <View style={[styles.levelBar, { backgroundColor: flowColors[level] }]} />

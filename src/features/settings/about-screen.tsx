@@ -59,12 +59,12 @@ export function AboutScreen() {
         <ListRow
           icon="shield-checkmark"
           title={t('premium.privacy.title')}
-          onPress={() => router.push('/privacy')}
+          onPress={() => router.navigate('/privacy')}
         />
         <ListRow
           icon="document-text"
           title={t('premium.terms.title')}
-          onPress={() => router.push('/terms')}
+          onPress={() => router.navigate('/terms')}
         />
         <DeleteDataRow />
       </Card>

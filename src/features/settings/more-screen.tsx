@@ -28,7 +28,7 @@ export function MoreScreen() {
             icon={icon}
             title={t(`${name}.title`)}
             subtitle={t(`settings.more.${name}`)}
-            onPress={() => router.push(`/${name}`)}
+            onPress={() => router.navigate(`/${name}`)}
           />
         ))}
       </Card>
@@ -47,12 +47,12 @@ export function MoreScreen() {
         <ListRow
           icon="color-palette"
           title={t('settings.appearance.title')}
-          onPress={() => router.push('/appearance')}
+          onPress={() => router.navigate('/appearance')}
         />
         <ListRow
           icon="information-circle"
           title={t('settings.about.title')}
-          onPress={() => router.push('/about')}
+          onPress={() => router.navigate('/about')}
         />
       </Card>
     </TabScreen>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,11 +14,16 @@ import { useNow } from '@/lib/use-now';
 import { corners, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import type { Answer } from './answers';
-import { createInvocationId } from './invocation-id';
 import { useSpeech } from './use-speech';
 
+interface AnswerCardProps {
+  answer: Answer;
+  answeredAt: number;
+  onAskAgain: () => void;
+}
+
 /** Speaks `answer` when it mounts, and shows its text and its routes. */
-export function AnswerCard({ answer, answeredAt }: { answer: Answer; answeredAt: number }) {
+export function AnswerCard({ answer, answeredAt, onAskAgain }: AnswerCardProps) {
   const { t, i18n } = useTranslation();
   const now = useNow();
   const { status, stopSpeech } = useSpeech(answer.sentences.join(' '));
@@ -53,11 +57,7 @@ export function AnswerCard({ answer, answeredAt }: { answer: Answer; answeredAt:
               onPress={stopSpeech}
             />
           ) : (
-            <Button
-              icon="refresh"
-              label={t('voice.actions.askAgain')}
-              onPress={() => router.setParams({ invocationId: createInvocationId() })}
-            />
+            <Button icon="refresh" label={t('voice.actions.askAgain')} onPress={onAskAgain} />
           )}
         </CardBody>
       </Card>

@@ -10,11 +10,10 @@ import { buildOppositeRoute, buildRoute } from '@test/builders/route';
 import { advanceTime } from '@test/clock';
 import { stallRequest } from '@test/fakes/server';
 import { pressButton } from '@test/press-button';
+import { receiveLink } from '@test/receive-link';
 import { renderApp, terminateApp } from '@test/render-app';
 
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
-
-const addLinkListener = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
 
 const ROUTE_LIST = buildList([
   buildRoute(),
@@ -36,17 +35,11 @@ function getSpeechOptions() {
   return jest.mocked(Speech.speak).mock.lastCall[1];
 }
 
-async function openAppLink(url) {
-  const [, listener] = addLinkListener.mock.lastCall;
-  await act(() => listener({ url }));
-  await advanceTime(1);
-}
-
 describe('traffic status', () => {
   it('speaks the names and times of the three worst routes', async () => {
     await renderAnswer('/');
 
-    await openAppLink('yoroz://voice/traffic');
+    await receiveLink('yoroz://voice/traffic');
 
     expect(getSpokenTexts()).toEqual([
       'Şu an en yoğun yollar şöyle. ' +
@@ -77,7 +70,7 @@ describe('route time', () => {
   it('speaks both directions of the named road', async () => {
     await renderAnswer('/');
 
-    await openAppLink(`yoroz://voice/route?name=${encodeURIComponent('SAHİL yolunda')}`);
+    await receiveLink(`yoroz://voice/route?name=${encodeURIComponent('SAHİL yolunda')}`);
 
     expect(getSpokenTexts()).toEqual([
       'Sahil Yolu, Akçaabat yönü, 18 dakika, 8 dakika gecikme. Sahil Yolu, Rize yönü, 10 dakika, gecikme yok.',
@@ -89,7 +82,7 @@ describe('route time', () => {
     async (query) => {
       await renderAnswer('/');
 
-      await openAppLink(`yoroz://voice/route?${query}`);
+      await receiveLink(`yoroz://voice/route?${query}`);
 
       expect(getSpokenTexts()).toEqual([expect.stringContaining('Bu adla bir yol bulamadım')]);
     },
@@ -98,7 +91,7 @@ describe('route time', () => {
   it('asks for a road when a link without a name follows one with a name', async () => {
     await renderAnswer('/voice/route?name=sahil');
 
-    await openAppLink('yoroz://voice/route');
+    await receiveLink('yoroz://voice/route');
 
     expect(getSpokenTexts().at(-1)).toContain('Hangi yolun süresini');
   });
@@ -160,7 +153,7 @@ describe('speech', () => {
 
   it('is dropped when the user leaves before the answer is ready', async () => {
     await renderAnswer('/voice/traffic', stallRequest);
-    await openAppLink('yoroz://about');
+    await receiveLink('yoroz://about');
     await advanceTime(MINUTE_MS);
 
     await act(async () => router.back());
@@ -171,7 +164,7 @@ describe('speech', () => {
   it('is repeated once when the same link arrives again', async () => {
     await renderAnswer('/voice/traffic');
 
-    await openAppLink('yoroz://voice/traffic');
+    await receiveLink('yoroz://voice/traffic');
 
     expect(Speech.speak).toHaveBeenCalledTimes(2);
   });
@@ -200,6 +193,23 @@ describe('speech', () => {
     act(() => getSpeechOptions().onError(new Error('No engine')));
 
     expect(screen.getByText('Yanıt sesli okunamadı')).toBeOnTheScreen();
+  });
+
+  it('reports a failure when the speech has not started after 10 seconds', async () => {
+    await renderAnswer('/voice/traffic');
+
+    await advanceTime(10 * SECOND_MS);
+
+    expect(screen.getByText('Yanıt sesli okunamadı')).toBeOnTheScreen();
+  });
+
+  it('does not interrupt a speech that lasts over 10 seconds', async () => {
+    await renderAnswer('/voice/traffic');
+    act(() => getSpeechOptions().onStart());
+
+    await advanceTime(11 * SECOND_MS);
+
+    expect(Speech.stop).not.toHaveBeenCalled();
   });
 
   it.each([

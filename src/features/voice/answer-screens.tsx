@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StackScreen } from '@/components/stack-screen';
@@ -7,29 +8,20 @@ import { AnswerCard, AnswerCardSkeleton } from './answer-card';
 import { buildRouteAnswer, buildTrafficAnswer } from './answers';
 import { QuestionBubble } from './question-bubble';
 import { RoadPicker } from './road-picker';
-import { useTrafficSnapshot } from './use-traffic-snapshot';
-
-/** A new `invocationId` remounts the answer, which loads the traffic and speaks again. */
-type AnswerParams = { invocationId?: string; name?: string | string[] };
+import { useRouteSnapshot } from './use-route-snapshot';
 
 export function TrafficAnswerScreen() {
-  const { invocationId } = useLocalSearchParams<AnswerParams>();
-  return <TrafficAnswer key={invocationId} />;
-}
-
-export function RouteAnswerScreen() {
-  const { invocationId, name = '' } = useLocalSearchParams<AnswerParams>();
-  return <RouteAnswer key={invocationId} spokenName={String(name).trim()} />;
-}
-
-function TrafficAnswer() {
   const { t } = useTranslation();
-  const snapshot = useTrafficSnapshot();
+  const { snapshot, reloadSnapshot } = useRouteSnapshot();
   return (
     <StackScreen title={t('voice.trafficTitle')}>
       <QuestionBubble text={t('voice.commands.traffic.phrase')} />
       {snapshot ? (
-        <AnswerCard answer={buildTrafficAnswer(snapshot, t)} answeredAt={snapshot.takenAt} />
+        <AnswerCard
+          answer={buildTrafficAnswer(snapshot, t)}
+          answeredAt={snapshot.takenAt}
+          onAskAgain={reloadSnapshot}
+        />
       ) : (
         <AnswerCardSkeleton />
       )}
@@ -37,9 +29,17 @@ function TrafficAnswer() {
   );
 }
 
-function RouteAnswer({ spokenName }: { spokenName: string }) {
+export function RouteAnswerScreen() {
   const { t } = useTranslation();
-  const snapshot = useTrafficSnapshot();
+  const { name = '' } = useLocalSearchParams<{ name?: string | string[] }>();
+  const [spokenName, setSpokenName] = useState(String(name).trim());
+  const { snapshot, reloadSnapshot } = useRouteSnapshot();
+
+  function selectRoad(roadName: string): void {
+    setSpokenName(roadName);
+    reloadSnapshot();
+  }
+
   return (
     <StackScreen title={t('voice.routeTitle')}>
       <QuestionBubble text={spokenName || t('voice.commands.route.phrase')} />
@@ -48,8 +48,9 @@ function RouteAnswer({ spokenName }: { spokenName: string }) {
           <AnswerCard
             answer={buildRouteAnswer(spokenName, snapshot, t)}
             answeredAt={snapshot.takenAt}
+            onAskAgain={reloadSnapshot}
           />
-          <RoadPicker routes={snapshot.routes} />
+          <RoadPicker routes={snapshot.routes} onSelect={selectRoad} />
         </>
       ) : (
         <AnswerCardSkeleton />

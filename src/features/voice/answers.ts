@@ -14,7 +14,7 @@ import { getLanguage } from '@/i18n';
 import { getAgeMs, MINUTE_MS } from '@/lib/time';
 
 import { findSpokenRoadId } from './road-names';
-import type { TrafficSnapshot } from './use-traffic-snapshot';
+import type { RouteSnapshot } from './use-route-snapshot';
 
 const SUMMARY_ROUTE_COUNT = 3;
 const DATE_LOCALES = { tr, en: enUS };
@@ -43,12 +43,12 @@ function describeReadingAge(routes: Route[], now: number): string {
   });
 }
 
-function hasLiveReading(routes: Route[], { isRefreshed, takenAt }: TrafficSnapshot): boolean {
+function hasLiveReading(routes: Route[], { isRefreshed, takenAt }: RouteSnapshot): boolean {
   return isRefreshed && routes.some((route) => hasFreshReading(route, takenAt));
 }
 
 /** One sentence per route. No stale time is quoted without its age. */
-function describeRoutes(routes: Route[], snapshot: TrafficSnapshot, t: TFunction): string[] {
+function describeRoutes(routes: Route[], snapshot: RouteSnapshot, t: TFunction): string[] {
   const { takenAt } = snapshot;
   if (!hasLiveReading(routes, snapshot)) {
     const warning = t('voice.answer.stale', { age: describeReadingAge(routes, takenAt) });
@@ -62,14 +62,14 @@ function describeRoutes(routes: Route[], snapshot: TrafficSnapshot, t: TFunction
   });
 }
 
-function buildNoDataAnswer({ isRefreshed }: TrafficSnapshot, t: TFunction): Answer {
+function buildNoDataAnswer({ isRefreshed }: RouteSnapshot, t: TFunction): Answer {
   return {
     sentences: [isRefreshed ? t('voice.answer.noData') : t('voice.answer.unreachable')],
     routes: [],
   };
 }
 
-export function buildTrafficAnswer(snapshot: TrafficSnapshot, t: TFunction): Answer {
+export function buildTrafficAnswer(snapshot: RouteSnapshot, t: TFunction): Answer {
   const routes = snapshot.routes.filter(hasReading).slice(0, SUMMARY_ROUTE_COUNT);
   if (routes.length === 0) return buildNoDataAnswer(snapshot, t);
 
@@ -82,7 +82,7 @@ export function buildTrafficAnswer(snapshot: TrafficSnapshot, t: TFunction): Ans
 
 export function buildRouteAnswer(
   spokenName: string,
-  snapshot: TrafficSnapshot,
+  snapshot: RouteSnapshot,
   t: TFunction,
 ): Answer {
   if (snapshot.routes.length === 0) return buildNoDataAnswer(snapshot, t);

@@ -53,7 +53,7 @@ export function VoiceHelpScreen() {
                   icon="play"
                   label={t('voice.actions.try')}
                   accessibilityLabel={`${t('voice.actions.try')}: ${phrase}`}
-                  onPress={() => router.push(path)}
+                  onPress={() => router.navigate(path)}
                 />
               }
             />

@@ -84,7 +84,7 @@ export const alerts = defineMessages({
     },
     snow: {
       title: 'Kar bildirimi',
-      hint: 'Kar başlayınca haber verelim',
+      hint: 'Kar yağınca ya da yarın bekleniyorsa haber verelim',
       emptyHint: 'Bir yaylanın sayfasından açabilirsiniz',
       plateauCount_one: '{{count}} yayla için açık',
       plateauCount_other: '{{count}} yayla için açık',
@@ -149,7 +149,7 @@ export const alerts = defineMessages({
       equalTimes: 'Quiet hours don’t apply while start and end are the same.',
     },
     summaries: {
-      title: 'Daily summaries',
+      title: 'Morning and evening summary',
       morningSummary: { title: 'Morning summary', time: 'Morning summary time' },
       eveningSummary: { title: 'Evening summary', time: 'Evening summary time' },
       hint: 'Covers the roads you follow, or else the three busiest. Arrives in quiet hours too.',
@@ -173,7 +173,7 @@ export const alerts = defineMessages({
     },
     snow: {
       title: 'Snow alert',
-      hint: 'We’ll tell you when it starts snowing',
+      hint: 'We’ll tell you when it snows, or snow is due tomorrow',
       emptyHint: 'Turn it on from a plateau’s page',
       plateauCount_one: 'On for {{count}} plateau',
       plateauCount_other: 'On for {{count}} plateaus',

@@ -149,7 +149,7 @@ export const cameras = defineMessages({
       fullscreen: 'Full screen',
       showOnMap: 'See on map',
       traffic: 'Traffic here',
-      moreRoutes: 'Show more routes ({{routeCount}})',
+      moreRoutes: 'Show more roads ({{routeCount}})',
       unavailableTitle: 'Stream unavailable',
       unavailableMessage: 'The {{name}} camera isn’t responding.',
       pageOnly: '{{name}} is only shown on the municipality’s site.',

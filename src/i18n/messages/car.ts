@@ -6,7 +6,7 @@ export const car = defineMessages({
     menuTitle: 'Yoroz',
     lists: {
       routes: 'Yol süreleri',
-      incidents: 'Kazalar ve yol çalışmaları',
+      incidents: 'Kaza, kapalı yol ve çalışmalar',
       arr: 'Gelen uçuşlar',
       dep: 'Giden uçuşlar',
       pharmacies: 'Nöbetçi eczaneler',
@@ -36,7 +36,7 @@ export const car = defineMessages({
     menuTitle: 'Yoroz',
     lists: {
       routes: 'Route times',
-      incidents: 'Accidents and roadworks',
+      incidents: 'Accidents, closures and roadworks',
       arr: 'Arrivals',
       dep: 'Departures',
       pharmacies: 'Duty pharmacies',

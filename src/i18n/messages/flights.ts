@@ -41,7 +41,6 @@ export const flights = defineMessages({
     refresh: 'Yenile',
     airportRoad: { title: 'Havalimanı Yolu', unavailable: 'Yol süresi şu an alınamıyor' },
     delayTile: 'Rötar',
-    noValue: '–',
     aircraft: {
       title: 'Canlı harita',
       map: 'Uçak haritası',
@@ -111,7 +110,6 @@ export const flights = defineMessages({
     refresh: 'Refresh',
     airportRoad: { title: 'Havalimanı Yolu', unavailable: 'The travel time isn’t available' },
     delayTile: 'Delayed',
-    noValue: '–',
     aircraft: {
       title: 'Live map',
       map: 'Aircraft map',

@@ -4,7 +4,7 @@ export const incidents = defineMessages({
   tr: {
     type: { accident: 'Kaza', closure: 'Yol kapalı', works: 'Yol çalışması' },
     status: { confirmed: 'Doğrulandı', pending: 'Doğrulanmadı' },
-    noneOnRoad: 'Bu yolda bildirilmiş kaza ya da çalışma yok',
+    noneOnRoad: 'Bu yolda bildirilmiş kaza, kapanma ya da çalışma yok',
     unavailable: 'Güncel kaza ve yol çalışması bilgisi yok',
     reportCount_one: '{{count}} kişi bildirdi',
     reportCount_other: '{{count}} kişi bildirdi',
@@ -48,7 +48,7 @@ export const incidents = defineMessages({
   en: {
     type: { accident: 'Accident', closure: 'Road closed', works: 'Roadworks' },
     status: { confirmed: 'Confirmed', pending: 'Unconfirmed' },
-    noneOnRoad: 'No accidents or roadworks reported on this road',
+    noneOnRoad: 'No accidents, closures or roadworks reported on this road',
     unavailable: 'No current accident or roadworks information',
     reportCount_one: '{{count}} report',
     reportCount_other: '{{count}} reports',

@@ -6,7 +6,7 @@ export const settings = defineMessages({
       cameras: 'Şehirden canlı görüntüler',
       pharmacies: 'Tüm ilçelerin nöbet listesi',
       planner: 'Ana yollardan en hızlı güzergâh',
-      alerts: 'Yol uyarıları, özetler ve hatırlatıcılar',
+      alerts: 'Trafik bildirimleri, özetler, hatırlatıcılar',
       voice: 'Trafik durumunu sorun, dinleyin',
       premium: 'Reklamsız, tüm özellikler açık',
       premiumActive: 'Etkin',

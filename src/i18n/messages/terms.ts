@@ -18,7 +18,7 @@ export const terms = defineMessages({
       },
       expiry: {
         heading: 'Abonelik bitince',
-        body: 'Takip ettiğiniz ilk iki yol etkin kalır, diğerleri silinmeden duraklatılır. Özetler, hatırlatıcılar ve kar uyarıları durur. Mağazaya ulaşılamadığında Premium, son doğrulamadan sonra 7 gün daha açık kalır.',
+        body: 'Takip ettiğiniz ilk iki yol etkin kalır, diğerleri silinmeden duraklatılır. Özetler, hatırlatıcılar ve kar bildirimleri durur. Mağazaya ulaşılamadığında Premium, son doğrulamadan sonra 7 gün daha açık kalır.',
       },
       accuracy: {
         heading: 'Bilgilerin doğruluğu',

@@ -7,12 +7,12 @@ import { QueryContent } from '@/components/query-content';
 import { SkeletonRows } from '@/components/skeleton';
 import { StackScreen } from '@/components/stack-screen';
 import { Text } from '@/components/text';
+import { listRoads } from '@/features/routes/list-roads';
 import { formatDirection } from '@/features/routes/route-text';
 import { useRoutes } from '@/features/routes/use-routes';
 import { FREE_ROUTE_LIMIT } from '@/stores/alert-preferences';
 import { useIsPremium } from '@/stores/entitlement';
 
-import { listRoads } from '../list-roads';
 import { FollowSwitchRow } from './follow-switch-row';
 
 export function FollowRoutesScreen() {

@@ -6,6 +6,7 @@ import { ListRow } from '@/components/list-row';
 import type { Route } from '@/features/routes/route-rules';
 import { formatDirection } from '@/features/routes/route-text';
 import { useRoutes } from '@/features/routes/use-routes';
+import { joinDetails } from '@/lib/text';
 import {
   MAX_REMINDER_COUNT,
   type Reminder,
@@ -26,7 +27,7 @@ export function RemindersCard() {
         <ReminderRow key={reminder.id} reminder={reminder} />
       ))}
       {reminders.length < MAX_REMINDER_COUNT ? (
-        <ActionRow label={t('alerts.reminders.add')} onPress={() => router.push('/reminder')} />
+        <ActionRow label={t('alerts.reminders.add')} onPress={() => router.navigate('/reminder')} />
       ) : (
         <HintRow text={t('alerts.reminders.limit', { limit: MAX_REMINDER_COUNT })} />
       )}
@@ -41,14 +42,14 @@ function ReminderRow({ reminder: { id, time, days, routeId } }: { reminder: Remi
   function formatRoute(routes: Route[]): string {
     const route = routes.find((candidate) => candidate.id === routeId);
     if (!route) return t('alerts.routes.unknown');
-    return [route.name, formatDirection(route)].filter(Boolean).join(' · ');
+    return joinDetails(route.name, formatDirection(route));
   }
 
   return (
     <ListRow
       title={`${time} · ${formatWeekdays(days, t)}`}
       subtitle={query.data && formatRoute(query.data.items)}
-      onPress={() => router.push({ pathname: '/reminder', params: { id } })}
+      onPress={() => router.navigate({ pathname: '/reminder', params: { id } })}
     />
   );
 }

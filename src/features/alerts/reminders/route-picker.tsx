@@ -4,11 +4,10 @@ import { Chip } from '@/components/chip';
 import { QueryContent } from '@/components/query-content';
 import { SegmentedControl } from '@/components/segmented-control';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
+import { listRoads } from '@/features/routes/list-roads';
 import { formatDirection } from '@/features/routes/route-text';
 import { useRoutes } from '@/features/routes/use-routes';
 import { spacing } from '@/theme';
-
-import { listRoads } from '../list-roads';
 
 interface RoutePickerProps {
   routeId: string | undefined;

@@ -11,6 +11,7 @@ import { openPaywall } from '@/features/premium/open-paywall';
 import type { Route } from '@/features/routes/route-rules';
 import { formatDirection } from '@/features/routes/route-text';
 import { useRoutes } from '@/features/routes/use-routes';
+import { joinDetails } from '@/lib/text';
 import {
   FREE_ROUTE_LIMIT,
   useAlertPreferencesStore,
@@ -68,7 +69,7 @@ export function RouteAlertsCard() {
           onPress={() => openPaywall('routes')}
         />
       )}
-      <ActionRow label={t('alerts.routes.add')} onPress={() => router.push('/follow-routes')} />
+      <ActionRow label={t('alerts.routes.add')} onPress={() => router.navigate('/follow-routes')} />
     </Card>
   );
 }
@@ -84,7 +85,7 @@ function FollowedRouteRow({ routeId, routes }: { routeId: string; routes: Route[
     <FollowSwitchRow
       routeId={routeId}
       title={route.name}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...subtitleParts)}
     />
   );
 }

@@ -35,7 +35,7 @@ export function FavouritesSection({ title, onBrowse }: FavouritesSectionProps) {
         title={title}
         action={{
           label: t('cameras.favourites.edit'),
-          onPress: () => router.push('/favourite-cameras'),
+          onPress: () => router.navigate('/favourite-cameras'),
         }}
       />
       <CameraCarousel accessibilityLabel={title} cameras={favourites} />

@@ -105,7 +105,7 @@ export function CamerasScreen() {
           icon="albums"
           shape="floating"
           label={t('cameras.multiView.open')}
-          onPress={() => router.push('/multi-view')}
+          onPress={() => router.navigate('/multi-view')}
           style={[styles.floatingButton, { bottom: insets.bottom + spacing.lg }]}
         />
       )}

@@ -25,7 +25,7 @@ export function PlayerActions({ camera, cameras }: PlayerActionsProps) {
         t('cameras.multiView.replaced', { added: camera.name, removed: replacedCamera.name }),
       );
     }
-    router.push('/multi-view');
+    router.navigate('/multi-view');
   }
 
   return (

@@ -8,10 +8,11 @@ import {
 } from '@/features/flights/flight-text';
 import { getLanguage } from '@/i18n';
 import { formatTimestamp } from '@/i18n/format';
+import { joinDetails } from '@/lib/text';
 import { getAgeMs, MINUTE_MS } from '@/lib/time';
 import type { ColorName } from '@/theme';
 
-import { describeSnapshot, joinDetails, type ListSnapshot } from '../list-snapshot';
+import { describeSnapshot, type ListSnapshot } from '../list-snapshot';
 import type { ItemRow, ListContent } from './list-rows';
 
 /** About as long as passengers take to leave the terminal. */

@@ -36,7 +36,7 @@ it('has a menu of six rows as the root in templates mode', async () => {
   expect(getVisibleRows()).toEqual([
     ['Kaza bildir', undefined],
     ['Yol süreleri', 'Sahil Yolu · Akçaabat yönü · 18 dk · +8 dk · Yoğun'],
-    ['Kazalar ve yol çalışmaları', '1 olay'],
+    ['Kaza, kapalı yol ve çalışmalar', '1 olay'],
     ['Gelen uçuşlar', undefined],
     ['Giden uçuşlar', undefined],
     ['Nöbetçi eczaneler', undefined],
@@ -124,7 +124,7 @@ it('updates details but keeps the row order when the ranking changes', async () 
 });
 
 it('keeps the row of an incident that has ended', async () => {
-  const { server } = await openList('Kazalar ve yol çalışmaları');
+  const { server } = await openList('Kaza, kapalı yol ve çalışmalar');
 
   server.setResponse('GET /incidents', buildList([]));
   await advanceTime(REFRESH_INTERVAL_MS);

@@ -9,9 +9,10 @@ import {
 } from '@/features/pharmacies/pharmacy-rules';
 import { formatDistance } from '@/i18n/format';
 import type { Position } from '@/lib/geometry';
+import { joinDetails } from '@/lib/text';
 import { formatClockTime } from '@/lib/time';
 
-import { describeSnapshot, joinDetails, type ListSnapshot } from '../list-snapshot';
+import { describeSnapshot, type ListSnapshot } from '../list-snapshot';
 import type { ItemRow, ListContent } from './list-rows';
 
 function buildPharmacyRow(pharmacy: RankedPharmacy, t: TFunction): ItemRow {

@@ -11,8 +11,9 @@ import {
 import { formatDirection } from '@/features/routes/route-text';
 import { getLanguage } from '@/i18n';
 import { formatTimestamp } from '@/i18n/format';
+import { joinDetails } from '@/lib/text';
 
-import { describeSnapshot, joinDetails, type TrafficSnapshot } from '../list-snapshot';
+import { describeSnapshot, type TrafficSnapshot } from '../list-snapshot';
 import type { ItemRow, ListContent } from './list-rows';
 
 /** Gives `18 dk · +8 dk · Yoğun`. One route can be stale while the list is live. */

@@ -3,12 +3,12 @@ import { line } from 'd3-shape';
 import { type Bounds, measureVector, type Position } from '@/lib/geometry';
 import type { MapPadding } from '@/services/map-view';
 
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }
 
-export type ScreenPoint = [x: number, y: number];
+type ScreenPoint = [x: number, y: number];
 
 export interface Viewport extends Size {
   centre: Position;

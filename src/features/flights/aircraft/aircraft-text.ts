@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { formatDistance } from '@/i18n/format';
+import { MISSING_VALUE } from '@/lib/text';
 
 import type { NearbyAircraft } from './aircraft-rules';
 
@@ -17,7 +18,7 @@ export function formatAltitude({ altitudeM }: NearbyAircraft, t: TFunction): str
 }
 
 export function formatHeading({ headingDeg }: NearbyAircraft, t: TFunction): string {
-  if (headingDeg === null) return t('flights.noValue');
+  if (headingDeg === null) return MISSING_VALUE;
   // A heading above 337.5° rounds to the index after the last, which is north again.
   return t(`flights.aircraft.compass.${COMPASS_POINTS[Math.round(headingDeg / 45)] ?? 'n'}`);
 }

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { StatTile } from '@/components/stat-tile';
 import { openPaywall } from '@/features/premium/open-paywall';
+import { MISSING_VALUE } from '@/lib/text';
 import { useIsPremium } from '@/stores/entitlement';
 import { spacing } from '@/theme';
 
 import type { Plateau } from '../plateau-rules';
-import { formatWind, MISSING_VALUE } from '../plateau-text';
+import { formatWind } from '../plateau-text';
 
 export function PlateauStatTiles({ plateau }: { plateau: Plateau }) {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/text';
+import { joinDetails } from '@/lib/text';
 import { spacing } from '@/theme';
 
 import { computeCityDifference, type Plateau, type PlateauList } from '../plateau-rules';
@@ -21,7 +22,7 @@ export function PlateauSummary({ plateau, list }: { plateau: Plateau; list: Plat
         </Text>
         {details.length > 0 && (
           <Text variant="caption" color="textSecondary">
-            {details.join(' · ')}
+            {joinDetails(...details)}
           </Text>
         )}
       </View>

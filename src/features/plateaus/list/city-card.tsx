@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
+import { joinDetails } from '@/lib/text';
 import { useNow } from '@/lib/use-now';
 
 import { isReadingFresh, type PlateauList } from '../plateau-rules';
@@ -24,7 +25,7 @@ export function CityCard({ list }: { list: PlateauList }) {
         icon="business"
         iconColor="textSecondary"
         title={t('plateaus.city')}
-        subtitle={details.length > 0 ? details.join(' · ') : undefined}
+        subtitle={details.length > 0 ? joinDetails(...details) : undefined}
         accessibilityLabel={[t('plateaus.city'), temperature, ...details].join(', ')}
         accessory={
           <Text

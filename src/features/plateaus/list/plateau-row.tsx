@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { joinDetails } from '@/lib/text';
 import { useNow } from '@/lib/use-now';
 import { spacing } from '@/theme';
 
@@ -38,7 +39,7 @@ export function PlateauRow({ plateau }: { plateau: Plateau }) {
   return (
     <Touchable
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
-      onPress={() => router.push({ pathname: '/plateaus/[id]', params: { id } })}
+      onPress={() => router.navigate({ pathname: '/plateaus/[id]', params: { id } })}
       style={styles.row}
     >
       <ConditionIcon condition={condition} measuredAt={updatedAt} size={26} />
@@ -47,7 +48,7 @@ export function PlateauRow({ plateau }: { plateau: Plateau }) {
           <View style={styles.names}>
             <Text variant="label">{name}</Text>
             <Text variant="caption" color="textSecondary">
-              {details.filter(Boolean).join(' · ')}
+              {joinDetails(...details)}
             </Text>
           </View>
           <View style={styles.temperatures}>

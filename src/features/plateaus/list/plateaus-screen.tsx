@@ -11,6 +11,7 @@ import { StaleBanner } from '@/components/stale-banner';
 import { TabScreen } from '@/components/tab-screen';
 import { Text } from '@/components/text';
 import { AdPlacement } from '@/features/premium/ad-placement';
+import { joinDetails } from '@/lib/text';
 import { corners, MIN_TOUCH_SIZE } from '@/theme';
 
 import { CityCard } from './city-card';
@@ -22,11 +23,10 @@ import { usePlateaus } from '../use-plateaus';
 
 function formatSummary(plateaus: Plateau[], t: TFunction): string {
   const warningCount = plateaus.flatMap((plateau) => plateau.warnings).length;
-  const parts = [
+  return joinDetails(
     t('plateaus.plateauCount', { count: plateaus.length }),
     warningCount > 0 && t('plateaus.warningCount', { count: warningCount }),
-  ];
-  return parts.filter(Boolean).join(' · ');
+  );
 }
 
 export function PlateausScreen() {

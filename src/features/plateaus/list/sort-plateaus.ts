@@ -1,3 +1,5 @@
+import { compareByName } from '@/lib/text';
+
 import { type Plateau, ROAD_WARNINGS } from '../plateau-rules';
 
 export const SORT_ORDERS = ['warning', 'temperature', 'altitude'] as const;
@@ -5,8 +7,6 @@ export const SORT_ORDERS = ['warning', 'temperature', 'altitude'] as const;
 export type SortOrder = (typeof SORT_ORDERS)[number];
 
 type Comparator = (left: Plateau, right: Plateau) => number;
-
-const turkishCollator = new Intl.Collator('tr');
 
 /** The most severe warning that only one of the two has decides. */
 function compareWarnings(left: Plateau, right: Plateau): number {
@@ -31,7 +31,6 @@ const COMPARATORS: Record<SortOrder, Comparator> = {
 /** Most severe, coldest or highest first. Ties are in Turkish alphabetical order. */
 export function sortPlateaus(plateaus: Plateau[], order: SortOrder): Plateau[] {
   return [...plateaus].sort(
-    (left, right) =>
-      COMPARATORS[order](left, right) || turkishCollator.compare(left.name, right.name),
+    (left, right) => COMPARATORS[order](left, right) || compareByName(left, right),
   );
 }

@@ -50,7 +50,7 @@ function LegalLink({ page }: { page: 'terms' | 'privacy' }) {
     <Touchable
       role="link"
       accessibilityLabel={title}
-      onPress={() => router.push(`/${page}`)}
+      onPress={() => router.navigate(`/${page}`)}
       style={styles.link}
     >
       <Text variant="footnote" color="textSecondary" style={styles.linkText}>

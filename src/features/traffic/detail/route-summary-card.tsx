@@ -14,6 +14,7 @@ import {
   type Route,
 } from '@/features/routes/route-rules';
 import { formatDistance } from '@/i18n/format';
+import { MISSING_VALUE } from '@/lib/text';
 import { useNow } from '@/lib/use-now';
 import { spacing } from '@/theme';
 
@@ -43,7 +44,7 @@ export function RouteSummaryCard({ route, freshness }: RouteSummaryCardProps) {
         <View>
           <View style={styles.line}>
             <Text variant="headline" isTabular>
-              {minutes?.current ?? '–'}
+              {minutes?.current ?? MISSING_VALUE}
               <Text
                 variant="section"
                 color="textSecondary"

@@ -46,7 +46,7 @@ export function LayerChips({ layers, incidentCount, onChange }: LayerChipsProps)
         icon="git-branch"
         label={t('planner.title')}
         isFloating
-        onPress={() => router.push('/planner')}
+        onPress={() => router.navigate('/planner')}
       />
     </ScrollView>
   );

@@ -8,7 +8,7 @@ import { useServices } from '@/services';
 
 const REFRESH_TIMEOUT_MS = 3 * SECOND_MS;
 
-export interface TrafficSnapshot {
+export interface RouteSnapshot {
   /** Worst first. Empty when the list has never loaded. */
   routes: Route[];
   /** False when `routes` comes from the cache, because the request failed or timed out. */
@@ -16,7 +16,7 @@ export interface TrafficSnapshot {
   takenAt: number;
 }
 
-async function loadTrafficSnapshot({ client, queryClient }: Backend): Promise<TrafficSnapshot> {
+async function loadRouteSnapshot({ client, queryClient }: Backend): Promise<RouteSnapshot> {
   const query = createRoutesQuery(client);
   const getCachedRoutes = () => queryClient.getQueryData(query.queryKey)?.items ?? [];
   const isRefreshed = await new Promise<boolean>((resolve) => {
@@ -30,12 +30,12 @@ async function loadTrafficSnapshot({ client, queryClient }: Backend): Promise<Tr
   return { routes: getCachedRoutes(), isRefreshed, takenAt: Date.now() };
 }
 
-/** Undefined while loading. It never updates, so the screen keeps showing what was spoken. */
-export function useTrafficSnapshot(): TrafficSnapshot | undefined {
+/** `snapshot` is undefined while loading. It ignores new readings, so it stays what was spoken. */
+export function useRouteSnapshot() {
   const { backend } = useServices();
-  const [snapshot, setSnapshot] = useState<TrafficSnapshot>();
+  const [snapshot, setSnapshot] = useState<RouteSnapshot>();
   useEffect(() => {
-    void loadTrafficSnapshot(backend).then(setSnapshot);
-  }, [backend]);
-  return snapshot;
+    if (!snapshot) void loadRouteSnapshot(backend).then(setSnapshot);
+  }, [backend, snapshot]);
+  return { snapshot, reloadSnapshot: () => setSnapshot(undefined) };
 }

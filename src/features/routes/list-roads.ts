@@ -1,4 +1,6 @@
-import { findRoadRoutes, type Route } from '@/features/routes/route-rules';
+import { compareByName } from '@/lib/text';
+
+import { findRoadRoutes, type Route } from './route-rules';
 
 interface Road {
   id: string;
@@ -11,5 +13,5 @@ export function listRoads(routes: Route[]): Road[] {
   const namesByRoadId = new Map(routes.map((route) => [route.roadId, route.name]));
   return [...namesByRoadId]
     .map(([id, name]) => ({ id, name, routes: findRoadRoutes(routes, id) }))
-    .sort((left, right) => left.name.localeCompare(right.name, 'tr'));
+    .sort(compareByName);
 }
