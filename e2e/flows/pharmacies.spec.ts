@@ -20,6 +20,16 @@ test('the list is sorted by distance, and by district once location is denied', 
   await expect(firstPharmacy).toContainText('Akçaabat');
 });
 
+test('scrolling reaches the pharmacy without a position, which sorts last', async ({ page }) => {
+  await page.goto('/pharmacies');
+  await page.getByText('Bugünün listesi', { exact: true }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText(/^Harita konumu yok/)).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+});
+
 test.describe(() => {
   test.use({ initialControls: { pharmacies: { delayDays: 1 } } });
 

@@ -18,6 +18,29 @@ export function Card({ children, style }: CardProps) {
   );
 }
 
+interface CardRowProps {
+  index: number;
+  rowCount: number;
+  children: ReactNode;
+}
+
+/** One row's part of a card, for a virtualised list, whose rows have no common parent. */
+export function CardRow({ index, rowCount, children }: CardRowProps) {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        styles.card,
+        index > 0 && styles.squareTop,
+        index < rowCount - 1 && styles.squareBottom,
+      ]}
+    >
+      {index > 0 && <Separator />}
+      {children}
+    </View>
+  );
+}
+
 export function CardBody({ children, style }: CardProps) {
   return <View style={[useStyles().body, style]}>{children}</View>;
 }
@@ -37,6 +60,8 @@ export const Separator = memo(function Separator() {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { ...corners.card, backgroundColor: colors.surface, overflow: 'hidden' },
+  squareTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  squareBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   body: { gap: spacing.md, padding: spacing.lg },
   separator: { height: 1, backgroundColor: colors.separator },
 }));

@@ -8,11 +8,13 @@ import { spacing } from '@/theme';
 import { ScreenScrollView, type ScreenScrollViewProps } from './screen-scroll-view';
 import { Text } from './text';
 
-interface TabScreenProps extends Omit<ScreenScrollViewProps, 'ref'> {
+interface TabHeaderProps {
   title: string;
   subtitle?: string;
   headerAccessory?: ReactNode;
 }
+
+type TabScreenProps = TabHeaderProps & Omit<ScreenScrollViewProps, 'ref'>;
 
 /** A tab's root screen, with a large title. */
 export function TabScreen({
@@ -26,29 +28,32 @@ export function TabScreen({
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <ScreenScrollView ref={scrollRef} {...props}>
-        <View style={styles.header}>
-          <View style={styles.titles}>
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-            {subtitle !== undefined && (
-              <Text variant="caption" color="textSecondary">
-                {subtitle}
-              </Text>
-            )}
-          </View>
-          {headerAccessory}
-        </View>
-        {children}
-      </ScreenScrollView>
+    <ScreenScrollView ref={scrollRef} style={{ marginTop: insets.top }} {...props}>
+      <TabHeader title={title} subtitle={subtitle} headerAccessory={headerAccessory} />
+      {children}
+    </ScreenScrollView>
+  );
+}
+
+export function TabHeader({ title, subtitle, headerAccessory }: TabHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {headerAccessory}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { usePullRefreshCount } from '@/components/screen-scroll-view';
+import { usePullRefreshCount } from '@/components/use-screen-scroll-props';
 
 import { type Camera, findCamerasByIds } from './camera-rules';
 import { useIsInView } from './use-is-in-view';

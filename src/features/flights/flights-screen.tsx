@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { SearchField } from '@/components/search-field';
 import { SegmentedControl } from '@/components/segmented-control';
-import { TabScreen } from '@/components/tab-screen';
-import { AdPlacement } from '@/features/premium/ad-placement';
+import { TabHeader } from '@/components/tab-screen';
 
 import { AirportRoadCard } from './airport-road-card';
 import { FlightBoard } from './flight-board';
@@ -18,21 +17,22 @@ export function FlightsScreen() {
   const { t } = useTranslation();
   const [direction, setDirection] = useState<FlightDirection>('arr');
   const [searchText, setSearchText] = useState('');
-  return (
-    <TabScreen
-      isRefreshable
-      title={t('common.tabs.flights')}
-      subtitle={`${t('flights.airport')} · ${t('flights.airportCode')}`}
-      headerAccessory={
-        <Button
-          variant="secondary"
-          shape="pill"
-          icon="map"
-          label={t('flights.aircraft.title')}
-          onPress={() => router.navigate('/aircraft')}
-        />
-      }
-    >
+
+  const header = (
+    <>
+      <TabHeader
+        title={t('common.tabs.flights')}
+        subtitle={`${t('flights.airport')} · ${t('flights.airportCode')}`}
+        headerAccessory={
+          <Button
+            variant="secondary"
+            shape="pill"
+            icon="map"
+            label={t('flights.aircraft.title')}
+            onPress={() => router.navigate('/aircraft')}
+          />
+        }
+      />
       <SegmentedControl
         options={DIRECTIONS.map((value) => ({ value, label: t(`flights.direction.${value}`) }))}
         value={direction}
@@ -45,8 +45,15 @@ export function FlightsScreen() {
       />
       {/* Hidden during a search, so that the first results stay above the keyboard. */}
       {searchText === '' && <AirportRoadCard />}
-      <FlightBoard direction={direction} searchText={searchText} onDirectionChange={setDirection} />
-      <AdPlacement />
-    </TabScreen>
+    </>
+  );
+
+  return (
+    <FlightBoard
+      header={header}
+      direction={direction}
+      searchText={searchText}
+      onDirectionChange={setDirection}
+    />
   );
 }

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { type FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/button';
@@ -9,12 +9,12 @@ import { IconButton } from '@/components/icon-button';
 import { QueryContent } from '@/components/query-content';
 import { SearchField } from '@/components/search-field';
 import { SectionHeader } from '@/components/section-header';
-import { StackScreen } from '@/components/stack-screen';
 import { StaleBanner } from '@/components/stale-banner';
 import { AdPlacement } from '@/features/premium/ad-placement';
 import { matchesSearch } from '@/lib/search';
 import { spacing } from '@/theme';
 
+import type { Camera } from '../camera-rules';
 import { FavouritesSection } from '../favourites/favourites-section';
 import { CameraGrid, CameraGridSkeleton } from '../tiles/camera-grid';
 import { useCameras } from '../use-cameras';
@@ -29,7 +29,7 @@ const FLOATING_BUTTON_CLEARANCE = 88;
 export function CamerasScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const scrollRef = useRef<ScrollView>(null);
+  const gridRef = useRef<FlatList<Camera>>(null);
   const { query, freshness, cameras } = useCameras();
   const [category, setCategory] = useState<CategoryFilter>('all');
   const [isSearching, setIsSearching] = useState(false);
@@ -51,55 +51,57 @@ export function CamerasScreen() {
   function toggleSearch(): void {
     resetFilters();
     setIsSearching(!isSearching);
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    gridRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
+
+  const searchButton = (
+    <IconButton
+      icon={isSearching ? 'close' : 'search'}
+      accessibilityLabel={isSearching ? t('cameras.search.close') : t('cameras.search.open')}
+      onPress={toggleSearch}
+    />
+  );
+  const header = (
+    <>
+      {isSearching && (
+        <SearchField
+          autoFocus
+          placeholder={t('cameras.search.placeholder')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      )}
+      <CategoryChips value={category} onChange={setCategory} />
+      <StaleBanner freshness={freshness} />
+      {category === 'all' && !isSearching && (
+        <FavouritesSection title={t('cameras.favourites.title')} />
+      )}
+      <SectionHeader
+        title={gridTitle}
+        accessory={
+          hasStreams &&
+          matches.length > 0 && <OnlineCountPill cameras={matches} freshness={freshness} />
+        }
+      />
+    </>
+  );
 
   return (
     <View style={styles.screen}>
-      <StackScreen
-        ref={scrollRef}
-        title={t('cameras.title')}
-        headerAction={
-          <IconButton
-            icon={isSearching ? 'close' : 'search'}
-            accessibilityLabel={isSearching ? t('cameras.search.close') : t('cameras.search.open')}
-            onPress={toggleSearch}
-          />
-        }
-        isRefreshable
+      <Stack.Screen options={{ title: t('cameras.title'), headerRight: () => searchButton }} />
+      <CameraGrid
+        ref={gridRef}
+        accessibilityLabel={gridTitle}
+        cameras={matches}
         contentContainerStyle={{ paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE }}
-      >
-        {isSearching && (
-          <SearchField
-            autoFocus
-            placeholder={t('cameras.search.placeholder')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        )}
-        <CategoryChips value={category} onChange={setCategory} />
-        <StaleBanner freshness={freshness} />
-        {category === 'all' && !isSearching && (
-          <FavouritesSection title={t('cameras.favourites.title')} />
-        )}
-        <SectionHeader
-          title={gridTitle}
-          accessory={
-            hasStreams &&
-            matches.length > 0 && <OnlineCountPill cameras={matches} freshness={freshness} />
-          }
-        />
-        <QueryContent query={query} skeleton={<CameraGridSkeleton />}>
-          {() =>
-            matches.length > 0 ? (
-              <CameraGrid accessibilityLabel={gridTitle} cameras={matches} />
-            ) : (
-              <NoSearchResults onReset={resetFilters} />
-            )
-          }
-        </QueryContent>
-        <AdPlacement />
-      </StackScreen>
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <QueryContent query={query} skeleton={<CameraGridSkeleton />}>
+            {() => <NoSearchResults onReset={resetFilters} />}
+          </QueryContent>
+        }
+        ListFooterComponent={AdPlacement}
+      />
       {hasStreams && !isSearching && (
         <Button
           icon="albums"

@@ -19,10 +19,12 @@ export function useCarouselTileWidth(): number {
 }
 
 /** Two columns, or one when large text would not fit in two. */
-export function useGridTileWidth(): number {
+export function useGridLayout(): { columnCount: number; tileWidth: number } {
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();
   const contentWidth = width - 2 * spacing.lg;
   const columnWidth = Math.floor((contentWidth - TILE_GAP) / 2);
-  return columnWidth >= MIN_TILE_WIDTH * fontScale ? columnWidth : contentWidth;
+  return columnWidth >= MIN_TILE_WIDTH * fontScale
+    ? { columnCount: 2, tileWidth: columnWidth }
+    : { columnCount: 1, tileWidth: contentWidth };
 }
