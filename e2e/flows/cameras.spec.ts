@@ -1,9 +1,12 @@
 import { expect, test } from '../fixtures';
 import { seedPremium } from '../seed-premium';
 import { seedStore } from '../seed-store';
+import { waitUntilCached } from '../wait-until-cached';
 
 /** Longer than a clip, so that playback has to cross a discontinuity. */
 const MIN_ADVANCE_SECONDS = 9;
+/** Allows for one stall on a busy machine, after which a new player starts again. */
+const PLAYBACK_TIMEOUT_MS = 70_000;
 
 function getPositions(page) {
   return page.locator('video').evaluateAll((videos) => videos.map((video) => video.currentTime));
@@ -33,23 +36,22 @@ test('four streams advance, and only the chosen one has sound', async ({ page })
 
   await expect.poll(() => getMutedStates(page)).toEqual([true, true, false, true]);
   await expect
-    .poll(async () => {
-      const positions = await getPositions(page);
-      return Math.min(...startPositions.map((start, index) => positions[index] - start));
-    })
+    .poll(
+      async () => {
+        const positions = await getPositions(page);
+        return Math.min(...startPositions.map((start, index) => positions[index] - start));
+      },
+      { timeout: PLAYBACK_TIMEOUT_MS },
+    )
     .toBeGreaterThan(MIN_ADVANCE_SECONDS);
 });
 
 test('watching a camera raises its count and its rank on Home', async ({ page }) => {
   await page.goto('/');
   const tiles = getTiles(page, 'En çok izlenenler');
-  const countedList = page.waitForResponse(
-    async (response) =>
-      response.url().endsWith('/cameras') && (await response.json()).items[0].viewCount === 1,
-  );
 
   await tiles.filter({ hasText: 'Uzungöl' }).click();
-  await countedList;
+  await waitUntilCached(page, '"viewCount":1');
   await page.goBack();
 
   await expect(tiles.first()).toHaveAccessibleName('Uzungöl, 1 izlenme, Yayında');

@@ -12,8 +12,12 @@ test('a selected aircraft moves without a touch', async ({ page }) => {
   await page.getByRole('button', { name: /^TCHLK, irtifa 450 m/ }).click();
   await expect(page.getByRole('heading', { name: 'TCHLK' })).toBeVisible();
   const marker = page.getByRole('button', { name: 'TCHLK', exact: true });
+  const getMarkerBox = () => marker.boundingBox();
+  // The first movement can be the map's, which reframes for the selection.
+  const selectionBox = await getMarkerBox();
+  await expect.poll(getMarkerBox).not.toEqual(selectionBox);
 
-  const initialBox = await marker.boundingBox();
+  const initialBox = await getMarkerBox();
 
-  await expect.poll(() => marker.boundingBox()).not.toEqual(initialBox);
+  await expect.poll(getMarkerBox).not.toEqual(initialBox);
 });

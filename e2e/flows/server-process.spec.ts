@@ -121,6 +121,8 @@ test('the log holds no token, key or position', async ({ request, standIn, start
   await request.post(`${server.url}/route-plans`, {
     data: { origin: POSITION, destination: { ...POSITION, lat: String(POSITION.lat) } },
   });
+  await standIn.setControl('routes/coastal-westbound', { ratio: 1.9 });
+  await expect.poll(getLog).toContain('gateway reported failed pushes');
   await expect.poll(getLog).toContain('flight-feed');
   await server.stop();
   failingSource.close();

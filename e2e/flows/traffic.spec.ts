@@ -1,5 +1,6 @@
 import { expect, test } from '../fixtures';
 import { seedPremium } from '../seed-premium';
+import { waitUntilCached } from '../wait-until-cached';
 
 const FREE_COLOR = '#22c55e';
 const JAMMED_COLOR = '#ef3348';
@@ -47,6 +48,13 @@ async function pressLine(page, routeId) {
   await page.mouse.click(x, y);
 }
 
+/** Playwright's own clock replaces the `Date` class, which breaks its subclass `UTCDate`. */
+function setAppTime(page, timestamp) {
+  return page.addInitScript((startTime) => {
+    Date.now = () => startTime + Math.round(performance.now());
+  }, Date.parse(timestamp));
+}
+
 test('a new ratio changes the row and the line without a touch', async ({ page, standIn }) => {
   await page.goto('/traffic');
   const line = page.locator('.line-kanuni-eastbound');
@@ -66,9 +74,7 @@ test('the last snapshot is shown as stale after a restart without the server', a
   server,
 }) => {
   await page.goto('/traffic');
-  await page.waitForFunction(() =>
-    localStorage.getItem('yoroz.query-cache')?.includes('"currentMin":18'),
-  );
+  await waitUntilCached(page, '"currentMin":18');
 
   await server.stop();
   await page.reload();
@@ -79,7 +85,7 @@ test('the last snapshot is shown as stale after a restart without the server', a
 });
 
 test('a row opens the route with the incidents of its road', async ({ page }) => {
-  await page.goto('/traffic');
+  await openTraffic(page);
 
   await getRouteRows(page).filter({ hasText: '18 dk' }).click();
 
@@ -119,7 +125,7 @@ test('showing a camera on the map lowers an expanded sheet', async ({ page }) =>
 
 test('time labels stay below the legend after fit-all', async ({ page, standIn }) => {
   await standIn.setControl('routes/akcaabat-westbound', { ratio: 4 });
-  await page.goto('/traffic');
+  await openTraffic(page);
   const labels = page.getByRole('region').getByText(/^\d+ dk$/);
   await expect(getRouteRows(page).first()).toContainText('Akçaabat Yolu');
 
@@ -127,15 +133,18 @@ test('time labels stay below the legend after fit-all', async ({ page, standIn }
   await expect(page.getByText('Yomra', { exact: true })).toBeInViewport();
 
   const legend = await page.getByRole('img', { name: /^Renkler/ }).boundingBox();
-  const labelTops = await labels.evaluateAll((elements) =>
-    elements.map((element) => element.parentElement.getBoundingClientRect().top),
-  );
-  expect(labelTops).not.toEqual([]);
-  expect(Math.min(...labelTops)).toBeGreaterThan(legend.y + legend.height);
+  await expect(async () => {
+    const labelTops = await labels.evaluateAll((elements) =>
+      elements.map((element) => element.parentElement.getBoundingClientRect().top),
+    );
+    expect(labelTops).not.toEqual([]);
+    expect(Math.min(...labelTops)).toBeGreaterThan(legend.y + legend.height);
+  }).toPass();
 });
 
 test('dragging across the chart moves its scrubber', async ({ page }) => {
-  const today = new Date().toLocaleDateString('en-CA', { timeZone: 'Europe/Istanbul' });
+  const today = '2027-01-09';
+  await setAppTime(page, `${today}T13:00:00+03:00`);
   const items = [
     { routeId: 'coastal-westbound', time: `${today}T03:00:00+03:00`, currentMin: 10 },
     { routeId: 'coastal-westbound', time: `${today}T12:00:00+03:00`, currentMin: 14 },
