@@ -7,6 +7,7 @@ mod position;
 
 use anyhow::{Context, ensure};
 use sha2::{Digest, Sha256};
+use unicode_normalization::UnicodeNormalization;
 
 use self::{
     district::match_district, landmark::split_landmark, phone::normalise_phone,
@@ -56,6 +57,8 @@ pub fn normalise_pharmacy(
 }
 
 fn normalise_text(text: &str) -> String {
+    // Turkish letter case and order are defined for composed letters.
+    let text: String = text.nfc().collect();
     let single_line = text.split_whitespace().collect::<Vec<_>>().join(" ");
     to_title_case(single_line.trim_matches([' ', ',', '-']))
 }
@@ -97,6 +100,13 @@ mod tests {
     #[test]
     fn distinguishes_equal_names_in_different_districts() {
         assert_ne!(get_id("Işık", "Of"), get_id("Işık", "Tonya"));
+    }
+
+    #[test]
+    fn composes_letters_with_their_combining_marks() {
+        let item = build_item("I\u{307}PEKC\u{327}I\u{307}", "Of");
+
+        assert_eq!(normalise_pharmacy(&item, &[]).unwrap().name, "İpekçi");
     }
 
     #[test]
