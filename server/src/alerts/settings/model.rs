@@ -27,7 +27,7 @@ pub enum ScheduleKind {
 /// `HH:mm` in Europe/Istanbul.
 #[derive(Clone, Copy, Deserialize, ToSchema)]
 #[serde(try_from = "String")]
-#[schema(value_type = String)]
+#[schema(value_type = String, pattern = "^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 pub struct ClockTime(pub NaiveTime);
 
 impl TryFrom<String> for ClockTime {
@@ -47,10 +47,12 @@ impl TryFrom<String> for ClockTime {
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Reminder {
-    /// Unique within the device; at most 64 characters.
+    /// Unique within the device.
+    #[schema(pattern = "^[!-~]{1,64}$")]
     pub id: String,
     pub time: ClockTime,
     /// ISO weekdays, from 1 (Monday) to 7.
+    #[schema(min_items = 1)]
     pub days: Vec<u8>,
     pub route_id: String,
 }
@@ -82,10 +84,10 @@ pub struct DeviceSettings {
     pub evening_summary: Option<ClockTime>,
     /// Plateau ids.
     pub snow_alert_plateaus: Vec<String>,
-    /// At most 20.
+    #[schema(max_items = 20)]
     pub reminders: Vec<Reminder>,
     /// The APNs or FCM token. Any other device that has it loses it.
-    #[schema(required)]
+    #[schema(required, pattern = "^[!-~]{1,1024}$")]
     pub push_token: Option<String>,
     pub locale: Locale,
     pub entitlement: Entitlement,
