@@ -1,7 +1,7 @@
 use std::collections::HashMap;
 
 use chrono::{DateTime, Utc};
-use sqlx::{PgConnection, PgPool, PgTransaction, types::Json};
+use sqlx::{Connection, PgConnection, PgPool, PgTransaction, types::Json};
 use uuid::Uuid;
 
 use super::model::{Delivery, Destination, Locale, LocalizedTexts, PushMessage};
@@ -39,19 +39,21 @@ pub async fn enqueue_push(
     Ok(())
 }
 
-/// Returns the oldest rows that are due at `now`, up to the size of a batch.
+/// Returns the oldest rows that are due at `now`, up to the size of a batch, and leaves none locked.
 pub async fn load_due_deliveries(
     connection: &mut PgConnection,
     now: DateTime<Utc>,
 ) -> sqlx::Result<Vec<Delivery>> {
+    // SKIP LOCKED omits the rows that are being deleted. The rollback releases the others.
+    let mut savepoint = connection.begin().await?;
     // LIMIT 1 keeps the lateral join an index lookup. A hash join would read every recipient
     // for each batch, which makes a fan-out quadratic.
-    sqlx::query!(
+    let deliveries = sqlx::query!(
         r#"SELECT due.id, due.message_id, token AS "token?",
                   platform AS "platform?: Platform", locale AS "locale?: Locale",
                   is_quiet_time(quiet_start, quiet_end, $2)
            FROM (SELECT id, message_id, device_id FROM push_queue WHERE next_attempt_at <= $1
-                 ORDER BY id LIMIT $3) AS due
+                 ORDER BY id LIMIT $3 FOR UPDATE SKIP LOCKED) AS due
            LEFT JOIN LATERAL (SELECT * FROM push_recipients WHERE device_id = due.device_id
                               LIMIT 1) AS recipient ON true"#,
         now,
@@ -70,8 +72,10 @@ pub async fn load_due_deliveries(
             })
         }),
     })
-    .fetch_all(connection)
-    .await
+    .fetch_all(&mut *savepoint)
+    .await?;
+    savepoint.rollback().await?;
+    Ok(deliveries)
 }
 
 /// The unexpired messages of `deliveries`, by id.

@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use wiremock::ResponseTemplate;
 
 use super::spawn_with_queued_push;
-use crate::alerts::fixture::{AlertFixture, PUSH_TOKEN, build_settings};
+use crate::alerts::fixture::{AlertFixture, PUSH_TOKEN};
 
 /// Dispatches one push that gets `response`, then dispatches again `delay_minutes` later.
 async fn retry_after(pool: PgPool, response: ResponseTemplate, delay_minutes: i64) -> AlertFixture {
@@ -108,23 +108,4 @@ async fn purges_a_message_only_after_it_expires(pool: PgPool) {
     fixture.server.run_job("purge-pushes").await.unwrap();
 
     assert_eq!(fixture.count_rows("push_messages").await, 0);
-}
-
-#[sqlx::test]
-async fn deletes_a_device_while_the_gateway_stalls_on_its_push(pool: PgPool) {
-    let fixture = AlertFixture::spawn(pool).await;
-    let bearer_token = fixture.add_device(build_settings(json!({}))).await;
-    let request_arrival = fixture.gateway.stall_next_request().await;
-    let delete_during_batch = async {
-        request_arrival.notified().await;
-        fixture.server.delete_device(&bearer_token).await
-    };
-
-    let response = tokio::select! {
-        () = fixture.process_reading(18.0) => panic!("dispatcher returned before the deletion"),
-        response = delete_during_batch => response,
-    };
-
-    assert_eq!(response.status(), 204);
-    assert_eq!(fixture.count_rows("push_queue").await, 0);
 }

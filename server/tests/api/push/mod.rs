@@ -1,4 +1,5 @@
 mod batching;
+mod device_deletion;
 mod failures;
 mod format;
 pub mod mock_gateway;
