@@ -39,7 +39,7 @@ pub async fn enqueue_push(
     Ok(())
 }
 
-/// Returns the oldest rows that are due at `now`, up to the size of a batch, and leaves none locked.
+/// Returns one batch of the oldest rows that are due at `now`, and leaves none locked.
 pub async fn load_due_deliveries(
     connection: &mut PgConnection,
     now: DateTime<Utc>,
@@ -123,7 +123,7 @@ pub async fn delete_deliveries(connection: &mut PgConnection, ids: &[i64]) -> sq
     Ok(())
 }
 
-/// Schedules the next attempt with exponential backoff. Skips a locked row, as [`delete_deliveries`].
+/// Schedules the next attempt with exponential backoff. It also skips a locked row.
 pub async fn postpone_deliveries(
     connection: &mut PgConnection,
     ids: &[i64],

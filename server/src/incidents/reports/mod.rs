@@ -3,7 +3,7 @@
 pub mod repository;
 
 use chrono::{DateTime, Utc};
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgTransaction};
 use uuid::Uuid;
 
 use super::{
@@ -34,9 +34,7 @@ pub async fn submit_report(
     token: &DeviceToken,
     report: &AccidentReport,
 ) -> Result<ReportOutcome, ApiError> {
-    // The device is locked first, so that waiting for it does not block other devices' reports.
     let (device_id, mut transaction) = token.begin_authenticated(context).await?;
-    incident_repository::lock_incidents(&mut transaction).await?;
     let outcome = store_report(&mut transaction, device_id, report, context.clock.now()).await?;
     transaction.commit().await?;
     Ok(outcome)
@@ -61,16 +59,16 @@ pub async fn merge_into_feed_accidents(
 }
 
 async fn store_report(
-    connection: &mut PgConnection,
+    transaction: &mut PgTransaction<'_>,
     device_id: Uuid,
     report: &AccidentReport,
     now: DateTime<Utc>,
 ) -> Result<ReportOutcome, ApiError> {
-    if let Some(id) = repository::find_incident_id(connection, device_id, report.id).await? {
-        let incident = incident_repository::load_incident(connection, id, now).await?;
+    if let Some(id) = repository::find_incident_id(transaction, device_id, report.id).await? {
+        let incident = incident_repository::load_incident(transaction, id, now).await?;
         return Ok(ReportOutcome::Duplicate(incident));
     }
-    if let Some(reported_at) = repository::find_last_report_time(connection, device_id).await?
+    if let Some(reported_at) = repository::find_last_report_time(transaction, device_id).await?
         && let Some(retry_after_seconds) = compute_retry_after_seconds(reported_at, now)
     {
         return Err(ApiError::RateLimited {
@@ -79,14 +77,16 @@ async fn store_report(
         });
     }
 
-    let incident_id = join_or_create_incident(connection, report.position(), now).await?;
-    repository::insert_report(connection, device_id, report.id, incident_id, now).await?;
-    let mut incident = incident_repository::load_incident(connection, incident_id, now).await?;
+    // The checks above need only the device's lock, so they do not delay other devices.
+    incident_repository::lock_incidents(transaction).await?;
+    let incident_id = join_or_create_incident(transaction, report.position(), now).await?;
+    repository::insert_report(transaction, device_id, report.id, incident_id, now).await?;
+    let mut incident = incident_repository::load_incident(transaction, incident_id, now).await?;
     if is_confirmable(&incident) {
-        incident_repository::confirm_incident(connection, incident_id).await?;
+        incident_repository::confirm_incident(transaction, incident_id).await?;
         incident.status = IncidentStatus::Confirmed;
     }
-    notify_change(connection, Topic::Incidents).await?;
+    notify_change(&mut **transaction, Topic::Incidents).await?;
     Ok(ReportOutcome::Stored(incident))
 }
 

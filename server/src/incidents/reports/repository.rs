@@ -4,13 +4,14 @@ use uuid::Uuid;
 
 use crate::geometry::Position;
 
+/// Locks the report, which keeps its incident from being purged.
 pub async fn find_incident_id(
     connection: &mut PgConnection,
     device_id: Uuid,
     report_id: Uuid,
 ) -> sqlx::Result<Option<Uuid>> {
     sqlx::query_scalar!(
-        "SELECT incident_id FROM accident_reports WHERE device_id = $1 AND id = $2",
+        "SELECT incident_id FROM accident_reports WHERE device_id = $1 AND id = $2 FOR SHARE",
         device_id,
         report_id
     )
