@@ -8,15 +8,23 @@ import { FlightDelayStatTile } from '@/features/flights/flight-delay-stat-tile';
 import { INCIDENTS_STALE_AFTER_MS, useIncidents } from '@/features/incidents/use-incidents';
 import { PharmacyStatTile } from '@/features/pharmacies/pharmacy-stat-tile';
 import { CityTemperatureStatTile } from '@/features/plateaus/city-temperature-stat-tile';
-import { spacing } from '@/theme';
+import { spacing, useFontScale } from '@/theme';
+
+/** At the default font size. The tiles wrap in pairs, so that none is left alone on a line. */
+const MIN_PAIR_WIDTH = 120;
 
 export function StatTiles() {
+  const pairStyle = [styles.pair, { flexBasis: MIN_PAIR_WIDTH * useFontScale() }];
   return (
     <View style={styles.row}>
-      <CityTemperatureStatTile />
-      <AccidentStatTile />
-      <FlightDelayStatTile />
-      <PharmacyStatTile />
+      <View style={pairStyle}>
+        <CityTemperatureStatTile />
+        <AccidentStatTile />
+      </View>
+      <View style={pairStyle}>
+        <FlightDelayStatTile />
+        <PharmacyStatTile />
+      </View>
     </View>
   );
 }
@@ -41,5 +49,6 @@ function AccidentStatTile() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  pair: { flexDirection: 'row', flexGrow: 1, gap: spacing.sm },
 });

@@ -5,9 +5,9 @@ import { Card, SeparatedRows } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { MessageState } from '@/components/message-state';
 import { QueryContent } from '@/components/query-content';
-import { SkeletonRows } from '@/components/skeleton';
 import { StaleBanner } from '@/components/stale-banner';
 import { RouteRow } from '@/features/routes/route-row';
+import { TravelTimeSkeleton } from '@/features/routes/travel-time-row';
 import { useRoutes } from '@/features/routes/use-routes';
 
 const ROUTE_COUNT = 3;
@@ -24,7 +24,7 @@ export function WorstRoutesCard() {
           title={t('home.worstRoutes')}
           onPress={() => router.navigate('/traffic')}
         />
-        <QueryContent query={query} skeleton={<SkeletonRows rowCount={ROUTE_COUNT} />}>
+        <QueryContent query={query} skeleton={<TravelTimeSkeleton rowCount={ROUTE_COUNT} />}>
           {() =>
             worstRoutes.length > 0 ? (
               <SeparatedRows>

@@ -8,9 +8,9 @@ import { FreshnessPill } from '@/components/freshness-pill';
 import { IconButton } from '@/components/icon-button';
 import { QueryContent } from '@/components/query-content';
 import { SectionHeader } from '@/components/section-header';
-import { SkeletonRows } from '@/components/skeleton';
 import { StaleBanner } from '@/components/stale-banner';
 import { RouteRow } from '@/features/routes/route-row';
+import { TravelTimeSkeleton } from '@/features/routes/travel-time-row';
 import { useRoutes } from '@/features/routes/use-routes';
 import { spacing, useTheme } from '@/theme';
 
@@ -39,6 +39,7 @@ export function RouteListHeader({
                 icon="close"
                 accessibilityLabel={t('traffic.selection.clear')}
                 onPress={onClearSelection}
+                style={styles.clearButton}
               />
             }
           />
@@ -60,7 +61,7 @@ export function RouteList() {
     <>
       <StaleBanner freshness={freshness} style={styles.banner} />
       <Separator />
-      <QueryContent query={query} skeleton={<SkeletonRows rowCount={6} />}>
+      <QueryContent query={query} skeleton={<TravelTimeSkeleton rowCount={6} />}>
         {({ items }) => (
           <View role="group" accessibilityLabel={t('traffic.listTitle')}>
             <SeparatedRows>
@@ -77,6 +78,8 @@ export function RouteList() {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, marginVertical: -spacing.xs },
+  // Aligns the icon, instead of its touch target, with the card's edge.
+  clearButton: { marginRight: -spacing.md },
   selection: { borderWidth: 1.5 },
   banner: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
 });

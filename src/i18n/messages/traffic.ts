@@ -32,7 +32,7 @@ export const traffic = defineMessages({
     incidentLayer: 'Incidents',
     fitAll: 'Show all roads',
     legend: 'Colours: green is clear, yellow moderate, orange heavy, red jammed',
-    selection: { title: 'Selected on the map', clear: 'Clear the selection' },
+    selection: { title: 'Selected', clear: 'Clear the selection' },
     detail: {
       map: 'Map of {{name}}',
       normal: 'Usually {{minutes}} min · {{length}}',

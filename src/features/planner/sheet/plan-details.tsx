@@ -5,11 +5,10 @@ import type { Freshness } from '@/api/freshness';
 import { Banner } from '@/components/banner';
 import { SeparatedRows, Separator } from '@/components/card';
 import { QueryContent } from '@/components/query-content';
-import { SkeletonRows } from '@/components/skeleton';
 import { StaleBanner } from '@/components/stale-banner';
 import type { Route } from '@/features/routes/route-rules';
 import { formatDirection } from '@/features/routes/route-text';
-import { TravelTimeRow } from '@/features/routes/travel-time-row';
+import { TravelTimeRow, TravelTimeSkeleton } from '@/features/routes/travel-time-row';
 import { useRoutes } from '@/features/routes/use-routes';
 import { spacing } from '@/theme';
 
@@ -45,7 +44,10 @@ export function PlanDetails({ plan, freshness }: { plan: RoutePlan; freshness: F
         </View>
       )}
       <Separator />
-      <QueryContent query={routesQuery} skeleton={<SkeletonRows rowCount={plan.legs.length} />}>
+      <QueryContent
+        query={routesQuery}
+        skeleton={<TravelTimeSkeleton rowCount={plan.legs.length} />}
+      >
         {({ items }) => (
           <View role="group" accessibilityLabel={t('planner.legs')}>
             <SeparatedRows>

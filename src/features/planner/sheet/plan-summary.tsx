@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Freshness } from '@/api/freshness';
 import { Badge } from '@/components/badge';
 import { Separator } from '@/components/card';
-import { Skeleton, SkeletonBlock, SkeletonRows } from '@/components/skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { Text } from '@/components/text';
+import { TravelTimeSkeleton } from '@/features/routes/travel-time-row';
 import { formatAge, formatDistance } from '@/i18n/format';
 import { formatClockTime, MINUTE_MS } from '@/lib/time';
 import { useNow } from '@/lib/use-now';
@@ -67,11 +68,11 @@ export function PlanSkeleton() {
   return (
     <>
       <Skeleton style={styles.skeleton}>
-        <SkeletonBlock width={84} height={22} />
-        <SkeletonBlock width={140} height={12} />
+        <SkeletonBlock width={84} height={32} />
+        <SkeletonBlock width={140} height={14} />
       </Skeleton>
       <Separator />
-      <SkeletonRows rowCount={3} />
+      <TravelTimeSkeleton rowCount={3} />
     </>
   );
 }
