@@ -4,7 +4,6 @@ import { useFreshness } from '@/api/use-freshness';
 import { NotFoundScreen } from '@/components/not-found-screen';
 import { QueryFallback } from '@/components/query-content';
 import { SegmentedControl } from '@/components/segmented-control';
-import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { StackScreen } from '@/components/stack-screen';
 import { StaleBanner } from '@/components/stale-banner';
 import { FollowRouteCard } from '@/features/alerts/follow/follow-route-card';
@@ -12,10 +11,10 @@ import { RoadCameras } from '@/features/cameras/road-cameras';
 import { findRoadRoutes, TRAFFIC_STALE_AFTER_MS } from '@/features/routes/route-rules';
 import { formatDirection } from '@/features/routes/route-text';
 import { useRoutes } from '@/features/routes/use-routes';
-import { corners, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { HistoryCard } from './history-card';
 import { RoadIncidentsCard } from './road-incidents-card';
+import { RouteDetailSkeleton } from './route-detail-skeleton';
 import { RouteSummaryCard } from './route-summary-card';
 import { ShareRouteButton } from './share-route-button';
 
@@ -54,15 +53,5 @@ export function RouteDetailScreen() {
       <RoadIncidentsCard roadRoutes={roadRoutes} />
       <RoadCameras roadRoutes={roadRoutes} />
     </StackScreen>
-  );
-}
-
-function RouteDetailSkeleton() {
-  return (
-    <Skeleton style={{ gap: spacing.md }}>
-      <SkeletonBlock height={MIN_TOUCH_SIZE} style={corners.button} />
-      <SkeletonBlock height={300} style={corners.card} />
-      <SkeletonBlock height={200} style={corners.card} />
-    </Skeleton>
   );
 }

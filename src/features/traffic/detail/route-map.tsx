@@ -9,6 +9,7 @@ import { useNow } from '@/lib/use-now';
 import { useServices } from '@/services';
 import type { MapMarker } from '@/services/map-view';
 
+export const ROUTE_MAP_HEIGHT = 150;
 const MAP_PADDING = { top: 20, right: 24, bottom: 20, left: 24 };
 
 /** A static map of one route, with a flag at its end. */
@@ -38,5 +39,5 @@ export function RouteMap({ route }: { route: Route }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 150, pointerEvents: 'none' },
+  map: { height: ROUTE_MAP_HEIGHT, pointerEvents: 'none' },
 });

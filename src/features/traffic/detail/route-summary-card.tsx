@@ -43,7 +43,7 @@ export function RouteSummaryCard({ route, freshness }: RouteSummaryCardProps) {
       <CardBody>
         <View>
           <View style={styles.line}>
-            <Text variant="headline" isTabular>
+            <Text variant="headline" color={minutes ? 'text' : 'textSecondary'} isTabular>
               {minutes?.current ?? MISSING_VALUE}
               <Text
                 variant="section"
