@@ -75,7 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     paddingVertical: 64,
   },
   dialog: {
@@ -83,7 +83,8 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     width: '100%',
     maxWidth: 360,
-    padding: spacing.xl,
+    paddingHorizontal: 20,
+    paddingVertical: spacing.xl,
     borderWidth: 1,
     borderColor: colors.separator,
     backgroundColor: colors.surface,

@@ -7,8 +7,7 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-/** At the default font size. An accessory that leaves the text less than this wraps. */
-const MIN_TEXT_WIDTH = 100;
+const DEFAULT_MIN_TEXT_WIDTH = 100;
 
 export interface ListRowProps {
   title: string;
@@ -17,6 +16,8 @@ export interface ListRowProps {
   iconColor?: ColorName;
   /** Shown after the text. It wraps below the text when the row is too narrow for both. */
   accessory?: ReactNode;
+  /** At the default font size. An accessory that leaves the text less than this wraps. */
+  minTextWidth?: number;
   /** Makes the row a button with a chevron. */
   onPress?: () => void;
   /** Defaults to the title and the subtitle. */
@@ -30,6 +31,7 @@ export function ListRow({
   icon,
   iconColor,
   accessory,
+  minTextWidth = DEFAULT_MIN_TEXT_WIDTH,
   onPress,
   accessibilityLabel,
 }: ListRowProps) {
@@ -38,7 +40,7 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} color={iconColor} />}
       <View style={styles.content}>
-        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <View style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>
           <Text variant="label">{title}</Text>
           {subtitle !== undefined && (
             <Text variant="caption" color="textSecondary">

@@ -9,6 +9,9 @@ import { useNow } from '@/lib/use-now';
 import { formatIncidentTitle, INCIDENT_APPEARANCES } from './incident-display';
 import type { Incident } from './use-incidents';
 
+/** Fits a title such as "Yol çalışması · Moloz" on one line. */
+const MIN_TEXT_WIDTH = 155;
+
 export function IncidentRow({ incident, routes }: { incident: Incident; routes: Route[] }) {
   const { t } = useTranslation();
   const now = useNow();
@@ -28,6 +31,7 @@ export function IncidentRow({ incident, routes }: { incident: Incident; routes: 
       iconColor={isConfirmed ? color : 'textSecondary'}
       title={title}
       subtitle={subtitle}
+      minTextWidth={MIN_TEXT_WIDTH}
       accessory={<Badge label={status} color={isConfirmed ? 'success' : 'textSecondary'} />}
     />
   );

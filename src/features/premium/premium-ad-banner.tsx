@@ -70,6 +70,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    // The illustration has only sky at this height, so the line may extend over it.
+    marginRight: -spacing.xxl,
   },
   label: {
     ...corners.badge,
