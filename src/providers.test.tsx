@@ -12,5 +12,5 @@ it("follows a change of the phone's language on resume", async () => {
 
   await setAppState('active');
 
-  expect(screen.getByText('Keep your eyes on the road')).toBeOnTheScreen();
+  expect(screen.getByText('Eyes on the road')).toBeOnTheScreen();
 });

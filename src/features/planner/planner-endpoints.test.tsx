@@ -28,7 +28,7 @@ describe('choosing the endpoints', () => {
     const { server } = await renderPlanner();
     await pressButton('KTÜ');
 
-    await pressButton('Başlangıçla varışı değiştir');
+    await pressButton('Başlangıç ile varışın yerini değiştir');
 
     expect(getLastPlanRequest(server)).toEqual({
       origin: KTU_POSITION,
@@ -60,6 +60,16 @@ describe('choosing the endpoints', () => {
     await pressButton('Konumum');
 
     expect(await screen.findByText('Başlangıç ve varış aynı')).toBeOnTheScreen();
+  });
+
+  it('opens the destination picker from the refusal of identical endpoints', async () => {
+    await renderPlanner();
+    await pressButton('Varış: Nereye?');
+    await pressButton('Konumum');
+
+    await pressButton('Başka bir yer seç');
+
+    expect(await screen.findByText('Önemli noktalar')).toBeOnTheScreen();
   });
 
   it('writes neither position to the phone’s storage', async () => {

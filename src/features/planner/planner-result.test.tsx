@@ -151,7 +151,7 @@ describe('without a plan', () => {
 describe('system maps button', () => {
   it('passes a chosen origin', async () => {
     await renderResult();
-    await pressButton('Başlangıçla varışı değiştir');
+    await pressButton('Başlangıç ile varışın yerini değiştir');
 
     await pressButton('Haritalar’da aç');
 

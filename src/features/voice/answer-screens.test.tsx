@@ -84,7 +84,7 @@ describe('route time', () => {
 
       await receiveLink(`yoroz://voice/route?${query}`);
 
-      expect(getSpokenTexts()).toEqual([expect.stringContaining('Bu adla bir yol bulamadım')]);
+      expect(getSpokenTexts()).toEqual([expect.stringContaining('Bu isimde bir yol bulamadım')]);
     },
   );
 

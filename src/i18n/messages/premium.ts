@@ -22,7 +22,7 @@ export const premium = defineMessages({
       renewal: 'İptal etmediğiniz sürece her ay otomatik yenilenir.',
       failed: { title: 'Fiyat alınamadı', message: 'Mağazaya şu an ulaşılamıyor.' },
       unavailable: {
-        title: 'Satın alma kullanılamıyor',
+        title: 'Satın alma yapılamıyor',
         message: 'Premium şu an bu cihazdan satın alınamıyor.',
       },
     },
@@ -65,7 +65,7 @@ export const premium = defineMessages({
         message: 'Mağaza uygulamasında Abonelikler’i açın.',
       },
     },
-    ad: { label: 'Reklam', message: 'Reklamsız kullanın, dilediğiniz kadar yolu takip edin.' },
+    ad: { label: 'Reklam', message: 'Reklamlardan kurtulun, tüm yolları takip edin.' },
     lockedChart: {
       message: 'Bu yol bugün hangi saatlerde yoğundu?',
       action: 'Grafiği Premium ile aç',

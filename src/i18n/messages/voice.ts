@@ -43,7 +43,7 @@ export const voice = defineMessages({
       unreachable: 'Trafik bilgisini alamadım. Bağlantınızı kontrol edip yeniden sorun.',
       missingName: 'Hangi yolun süresini öğrenmek istersiniz? Ekrandan bir yol seçin.',
       unknownName:
-        'Bu adla bir yol bulamadım. Sahil Yolu, Tanjant ya da Değirmendere gibi bir ana yolu sorabilirsiniz.',
+        'Bu isimde bir yol bulamadım. Sahil Yolu, Tanjant ya da Değirmendere gibi bir ana yolu sorabilirsiniz.',
     },
     speechFailed: {
       title: 'Yanıt sesli okunamadı',
@@ -70,7 +70,7 @@ export const voice = defineMessages({
     },
     actions: { try: 'Try', stop: 'Stop', askAgain: 'Ask again' },
     help: {
-      headline: 'Keep your eyes on the road',
+      headline: 'Eyes on the road',
       ios: {
         instruction: 'Say “Hey Siri”, then one of these commands.',
         noteTitle: 'Name the road your own way',

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFreshness } from '@/api/use-freshness';
+import { Button } from '@/components/button';
 import { MapSheet, type MapSheetHandle, type MapSheetProps } from '@/components/map-sheet';
 import { MessageState } from '@/components/message-state';
 import { QueryContent } from '@/components/query-content';
 import { TRAFFIC_STALE_AFTER_MS } from '@/features/routes/route-rules';
 import { spacing, useFontScale } from '@/theme';
 
+import { openPlacePicker } from '../endpoint-card';
 import { useJourneyStore } from '../journey-store';
 import type { Journey } from '../use-journey';
 import type { PlanResult } from '../use-route-plan';
@@ -77,7 +79,16 @@ function useSheetContent(journey: Journey, query: UseQueryResult<PlanResult>): S
           }
         </QueryContent>
       ),
-      footer: <DirectionsButton journey={journey} />,
+      footer:
+        query.data?.refusal === 'samePosition' ? (
+          <Button
+            icon="search"
+            label={t('planner.changeDestination')}
+            onPress={() => openPlacePicker('destination')}
+          />
+        ) : (
+          <DirectionsButton journey={journey} />
+        ),
     };
   }
   if (plan.isDetour) {

@@ -48,7 +48,7 @@ describe('offer', () => {
   it('says that purchases are unavailable when there is no offer', async () => {
     await renderPaywall({ storeMode: 'no-offer' });
 
-    expect(screen.getByText('Satın alma kullanılamıyor')).toBeOnTheScreen();
+    expect(screen.getByText('Satın alma yapılamıyor')).toBeOnTheScreen();
   });
 
   it('loads the price on a retry after a failure', async () => {
