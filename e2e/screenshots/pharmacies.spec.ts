@@ -1,3 +1,6 @@
+import { DAY_MS, MINUTE_MS } from '@/lib/time';
+
+import { expect } from '../fixtures';
 import { captureScreen, t, test } from './fixtures';
 
 const GRANTED = { permission: 'granted' };
@@ -24,17 +27,27 @@ const STATES = {
 
 async function captureScrolledTo(page, name, text) {
   const locator = page.getByText(text).filter({ visible: true });
+  // The virtualised list mounts a card only near the viewport.
+  await page.mouse.move(160, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 800);
+    await expect(locator).toBeAttached({ timeout: 500 });
+  }).toPass();
   await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen(page, name, locator);
 }
 
-/** Moves the stand-in's early end to the start of the duty day, which has passed at any hour. */
-async function endEarlyDuty(route) {
-  const response = await route.fetch();
-  const list = await response.json();
-  const pharmacy = list.items.find(({ name }) => name === 'Martı Eczanesi');
-  pharmacy.dutyEndsAt = `${list.dutyDate}T08:00:00+03:00`;
-  await route.fulfill({ response, json: list });
+/** Moves the stand-in's early end to `offsetMs` after the start of the duty day. */
+function setEarlyDutyEnd(page, server, offsetMs) {
+  return page.route(`${server.url}/pharmacies`, async (route) => {
+    const response = await route.fetch();
+    const list = await response.json();
+    const dutyEndsAt = new Date(Date.parse(`${list.dutyDate}T08:00:00+03:00`) + offsetMs);
+    const items = list.items.map((pharmacy) =>
+      pharmacy.name === 'Martı Eczanesi' ? { ...pharmacy, dutyEndsAt } : pharmacy,
+    );
+    await route.fulfill({ response, json: { ...list, items } });
+  });
 }
 
 for (const [name, [initialControls, readyText]] of Object.entries(STATES)) {
@@ -52,11 +65,12 @@ test.describe(() => {
   test.use({ initialControls: { location: GRANTED } });
 
   test('pharmacies: missing fields, an ended duty, then unreachable', async ({ page, server }) => {
+    await setEarlyDutyEnd(page, server, DAY_MS - MINUTE_MS);
     await page.goto('/pharmacies');
     await page.getByText(NEAREST_DISTANCE).filter({ visible: true }).waitFor();
     await captureScrolledTo(page, 'pharmacies-early-end-no-phone', t('pharmacies.call.noNumber'));
 
-    await page.route(`${server.url}/pharmacies`, endEarlyDuty);
+    await setEarlyDutyEnd(page, server, 0);
     await page.reload();
     await captureScrolledTo(
       page,
