@@ -108,7 +108,7 @@ export function FlightBoard({
           }
         </QueryContent>
       }
-      ListFooterComponent={AdPlacement}
+      ListFooterComponent={sections.length > 0 ? AdPlacement : null}
       ListFooterComponentStyle={styles.footer}
     />
   );

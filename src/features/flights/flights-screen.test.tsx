@@ -89,9 +89,16 @@ describe('the board', () => {
   });
 
   it('shows an ad to a free user', async () => {
-    await renderApp('/flights', { services: { AdSlot: () => <Text>Reklam</Text> } });
+    const responses = { [ARRIVALS]: buildList([buildFlight()]) };
+    await renderApp('/flights', { responses, services: { AdSlot: () => <Text>Reklam</Text> } });
 
     expect(screen.getByText('Reklam')).toBeOnTheScreen();
+  });
+
+  it('shows no ad when the board fails to load', async () => {
+    await renderApp('/flights', { services: { AdSlot: () => <Text>Reklam</Text> } });
+
+    expect(screen.queryByText('Reklam')).not.toBeOnTheScreen();
   });
 });
 

@@ -96,3 +96,11 @@ it('shows the ad slot to a free user', async () => {
 
   expect(screen.getByText('Reklam')).toBeOnTheScreen();
 });
+
+it('shows no ad when no camera matches the search', async () => {
+  await renderWithCameras('/cameras', { services: { AdSlot: () => <Text>Reklam</Text> } });
+
+  await searchCameras('rize');
+
+  expect(screen.queryByText('Reklam')).not.toBeOnTheScreen();
+});

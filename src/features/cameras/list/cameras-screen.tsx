@@ -100,7 +100,7 @@ export function CamerasScreen() {
             {() => <NoSearchResults onReset={resetFilters} />}
           </QueryContent>
         }
-        ListFooterComponent={AdPlacement}
+        ListFooterComponent={matches.length > 0 ? AdPlacement : null}
       />
       {hasStreams && !isSearching && (
         <Button

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -16,8 +17,16 @@ interface CategoryChipsProps {
 
 export function CategoryChips({ value, onChange }: CategoryChipsProps) {
   const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+
+  // A filter reset selects the first chip, which may have been scrolled out of view.
+  useEffect(() => {
+    if (value === 'all') scrollRef.current?.scrollTo({ x: 0, animated: false });
+  }, [value]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       keyboardShouldPersistTaps="handled"
@@ -40,5 +49,6 @@ export function CategoryChips({ value, onChange }: CategoryChipsProps) {
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  // With this gap a 320 pt screen shows the edge of the last chip, as the sign that the row scrolls.
+  chips: { gap: 6, paddingHorizontal: spacing.lg },
 });
