@@ -8,6 +8,9 @@ import { corners, createThemedStyles, MIN_TOUCH_SIZE, spacing, useTheme } from '
 
 import { MAX_RETRY_COUNT, type StreamState } from './use-stream-state';
 
+/** The video does not grow with the text, and a second line would cover the pill. */
+const RETRY_TEXT_MAX_FONT_SCALE = 1.3;
+
 interface StreamOverlayProps {
   state: StreamState;
   title?: string;
@@ -38,7 +41,12 @@ export function StreamOverlay({
         <View style={styles.progress}>
           <ActivityIndicator accessibilityLabel={status} color={colors.onScrim} />
           {retryCount > 0 && (
-            <Text variant="caption" color="onScrim" style={styles.retryText}>
+            <Text
+              variant="caption"
+              color="onScrim"
+              maxFontSizeMultiplier={RETRY_TEXT_MAX_FONT_SCALE}
+              style={styles.retryText}
+            >
               {t('cameras.player.retrying', { retryCount, maxRetryCount: MAX_RETRY_COUNT })}
             </Text>
           )}

@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { corners, spacing } from '@/theme';
+import { corners, spacing, useFontScale } from '@/theme';
 
 import type { Camera } from '../camera-rules';
 import { describeCamera, formatCategory } from '../camera-text';
 import { CameraStill } from './camera-still';
+
+/** At the default font size. With less, the longest name would break beside the still. */
+const MIN_WIDTH_FOR_STILL = 240;
 
 interface CameraRowProps {
   camera: Camera;
@@ -20,6 +23,8 @@ interface CameraRowProps {
 
 export function CameraRow({ camera, icon, isDisabled, onPress }: CameraRowProps) {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const isStillShown = width / useFontScale() >= MIN_WIDTH_FOR_STILL;
   return (
     <Touchable
       accessibilityLabel={describeCamera(camera, t)}
@@ -27,7 +32,7 @@ export function CameraRow({ camera, icon, isDisabled, onPress }: CameraRowProps)
       onPress={onPress}
       style={styles.row}
     >
-      <CameraStill camera={camera} style={styles.still} />
+      {isStillShown && <CameraStill camera={camera} style={styles.still} />}
       <View style={styles.text}>
         <Text variant="label">{camera.name}</Text>
         <Text variant="caption" color="textSecondary">

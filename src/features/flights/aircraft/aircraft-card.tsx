@@ -5,7 +5,7 @@ import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { formatDistance } from '@/i18n/format';
-import { corners, createThemedStyles, floatingShadow, spacing } from '@/theme';
+import { corners, createThemedStyles, floatingShadow, spacing, useFontScale } from '@/theme';
 
 import type { NearbyAircraft } from './aircraft-rules';
 import { formatAltitude, formatCallsign, formatHeading } from './aircraft-text';
@@ -19,6 +19,7 @@ interface AircraftCardProps {
 export function AircraftCard({ aircraft, onClose }: AircraftCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const fontScale = useFontScale();
   const figures = [
     { label: t('flights.aircraft.altitude'), value: formatAltitude(aircraft, t) },
     { label: t('flights.aircraft.distance'), value: formatDistance(aircraft.distanceM, t) },
@@ -33,7 +34,7 @@ export function AircraftCard({ aircraft, onClose }: AircraftCardProps) {
         </Text>
         <IconButton icon="close" accessibilityLabel={t('common.actions.close')} onPress={onClose} />
       </View>
-      <View style={styles.figures}>
+      <View style={[styles.figures, { columnGap: spacing.sm * fontScale }]}>
         {figures.map(({ label, value }) => (
           <View
             key={label}
@@ -65,6 +66,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   callsign: { flex: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   figure: { flexGrow: 1 },
 }));

@@ -5,26 +5,36 @@ import { StatTile } from '@/components/stat-tile';
 import { openPaywall } from '@/features/premium/open-paywall';
 import { MISSING_VALUE } from '@/lib/text';
 import { useIsPremium } from '@/stores/entitlement';
-import { spacing } from '@/theme';
+import { spacing, useFontScale } from '@/theme';
 
 import type { Plateau } from '../plateau-rules';
 import { formatWind } from '../plateau-text';
 
+/** Scaled with the font, so that the tiles wrap before their values have to shrink. */
+const TILE_BASIS = 84;
+
 export function PlateauStatTiles({ plateau }: { plateau: Plateau }) {
   const { t } = useTranslation();
+  const cellStyle = [styles.cell, { flexBasis: TILE_BASIS * useFontScale() }];
   return (
     <View style={styles.row}>
-      <StatTile
-        icon="triangle"
-        label={t('plateaus.stats.altitude')}
-        value={t('common.units.metres', { value: plateau.altitudeM })}
-      />
-      <StatTile
-        icon="flag"
-        label={t('plateaus.stats.wind')}
-        value={formatWind(plateau.windKmh, t) ?? MISSING_VALUE}
-      />
-      <SnowDepthTile snowCm={plateau.snowCm} />
+      <View style={cellStyle}>
+        <StatTile
+          icon="triangle"
+          label={t('plateaus.stats.altitude')}
+          value={t('common.units.metres', { value: plateau.altitudeM })}
+        />
+      </View>
+      <View style={cellStyle}>
+        <StatTile
+          icon="flag"
+          label={t('plateaus.stats.wind')}
+          value={formatWind(plateau.windKmh, t) ?? MISSING_VALUE}
+        />
+      </View>
+      <View style={cellStyle}>
+        <SnowDepthTile snowCm={plateau.snowCm} />
+      </View>
     </View>
   );
 }
@@ -51,5 +61,6 @@ function SnowDepthTile({ snowCm }: { snowCm: number | null }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexDirection: 'row', flexGrow: 1 },
 });
