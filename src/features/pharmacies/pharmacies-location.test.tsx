@@ -152,6 +152,6 @@ describe('after a failed fix', () => {
 
     await pressButton(/^Konumunuz bulunamadı/);
 
-    expect(screen.getByText('Konumunuz bulunuyor…')).toBeOnTheScreen();
+    expect(screen.getByText('Konumunuz alınıyor…')).toBeOnTheScreen();
   });
 });

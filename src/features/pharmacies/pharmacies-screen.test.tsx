@@ -102,7 +102,7 @@ it('shows a skeleton while the list loads', async () => {
 it('says where else to look when there is no list', async () => {
   await renderList(buildEmptyPharmacyList());
 
-  expect(screen.getByText(/her eczanenin camında yazar/)).toBeOnTheScreen();
+  expect(screen.getByText(/her eczanenin camında asılıdır/)).toBeOnTheScreen();
 });
 
 it('loads the list on retry after a failure', async () => {

@@ -23,6 +23,11 @@ interface PharmacyDetailsProps {
   isCompact?: boolean;
 }
 
+/** A no-break space keeps the door number on the line of its "No:". */
+function formatAddress(address: string): string {
+  return address.replace(/\b(No:) /gi, '$1\u00a0');
+}
+
 /** The body of a pharmacy's card. */
 export function PharmacyDetails({ pharmacy, isNearest, isCompact }: PharmacyDetailsProps) {
   const { t } = useTranslation();
@@ -71,7 +76,9 @@ export function PharmacyDetails({ pharmacy, isNearest, isCompact }: PharmacyDeta
             />
           )}
         </View>
-        {!isCompact && address !== '' && <Text style={styles.address}>{address}</Text>}
+        {!isCompact && address !== '' && (
+          <Text style={styles.address}>{formatAddress(address)}</Text>
+        )}
         {!isCompact && <Note icon="flag" text={landmark} />}
         <Note icon="call" text={phoneNote} />
         <Note icon="location" text={positionNote} />

@@ -63,7 +63,7 @@ export const alerts = defineMessages({
       title: 'Sabah ve akşam özeti',
       morningSummary: { title: 'Sabah özeti', time: 'Sabah özeti saati' },
       eveningSummary: { title: 'Akşam özeti', time: 'Akşam özeti saati' },
-      hint: 'Takip ettiğiniz yolları, hiç yol takip etmiyorsanız en yoğun üç yolu özetleriz. Özet sessiz saatlerde de gelir.',
+      hint: 'Özet, takip ettiğiniz yolları kapsar ve sessiz saatlerde de gelir. Yol seçmediyseniz en yoğun üç yolu bildiririz.',
     },
     reminders: {
       title: 'Yola çıkış hatırlatıcısı',
@@ -84,7 +84,7 @@ export const alerts = defineMessages({
     },
     snow: {
       title: 'Kar bildirimi',
-      hint: 'Kar yağınca ya da yarın bekleniyorsa haber verelim',
+      hint: 'Kar yağarsa ya da yarın bekleniyorsa haber verelim',
       emptyHint: 'Bir yaylanın sayfasından açabilirsiniz',
       plateauCount_one: '{{count}} yayla için açık',
       plateauCount_other: '{{count}} yayla için açık',
@@ -126,10 +126,11 @@ export const alerts = defineMessages({
       emptyTitle: 'You don’t follow any roads yet',
       emptyMessage: 'Add the road you take every day and we’ll tell you when it gets busy.',
       pickerHint: 'Each direction is followed separately.',
-      limitHint: 'Each direction is followed separately. The free version includes {{limit}}.',
+      limitHint:
+        'Each direction is followed separately. The free version includes {{limit}} roads.',
       pausedTitle_one: '{{count}} road is paused',
       pausedTitle_other: '{{count}} roads are paused',
-      pausedMessage: 'The free version alerts you for the first {{limit}}.',
+      pausedMessage: 'The free version alerts you for the first {{limit}} roads.',
     },
     sensitivity: {
       title: 'Sensitivity',

@@ -15,7 +15,7 @@ export const pharmacies = defineMessages({
     },
     empty: {
       title: 'Nöbet listesi henüz gelmedi',
-      message: 'Nöbetçi eczaneler her eczanenin camında yazar. Acil durumda 112’yi arayın.',
+      message: 'Güncel liste her eczanenin camında asılıdır. Acil durumda 112’yi arayın.',
     },
     duty: { endsEarly: 'Nöbet bitişi: {{time}}', ended: 'Nöbeti bitti ({{time}})' },
     call: {
@@ -31,7 +31,7 @@ export const pharmacies = defineMessages({
     location: {
       benefit: 'Konumunuzu paylaşın, size en yakın nöbetçi eczaneyi gösterelim.',
       request: 'Konumumu kullan',
-      locating: 'Konumunuz bulunuyor…',
+      locating: 'Konumunuz alınıyor…',
       denied: {
         title: 'Konum izni kapalı',
         message: 'En yakın eczaneyi görmek için ayarlardan izin verin.',
@@ -54,7 +54,7 @@ export const pharmacies = defineMessages({
     count_other: '{{count}} pharmacies',
     current: { period: 'Until 08:00', label: 'Today’s list' },
     outdated: {
-      period: 'Duty of {{date}}',
+      period: 'For {{date}}',
       label: 'Old list',
       title: 'Today’s list isn’t available yet',
       message: 'This list is for {{date}}. The pharmacy may be closed, so call before you go.',

@@ -9,7 +9,7 @@ export const plateaus = defineMessages({
     city: 'Trabzon merkez',
     cityTile: 'Merkez',
     sort: { warning: 'Uyarılar', temperature: 'En soğuk', altitude: 'En yüksek' },
-    listDisclaimer: 'Uyarılar hava tahminine dayanır, yol raporu değildir.',
+    listDisclaimer: 'Uyarılar tahmindir, yol raporu değildir.',
     disclaimer: 'Hava tahminine dayanır, yol raporu değildir.',
     noWarning: 'Hava durumu uyarısı yok',
     noData: {
@@ -55,12 +55,12 @@ export const plateaus = defineMessages({
     },
     truncatedNames: '{{names}} ve {{count}} yayla daha',
     difference: {
-      colder: 'merkezden {{degrees}}° soğuk',
-      warmer: 'merkezden {{degrees}}° sıcak',
+      colder: 'merkezden {{degrees}}°\u00a0soğuk',
+      warmer: 'merkezden {{degrees}}°\u00a0sıcak',
       equal: 'merkezle aynı sıcaklıkta',
     },
     stats: { altitude: 'Rakım', wind: 'Rüzgâr', snowDepth: 'Kar kalınlığı' },
-    units: { speed: '{{value}} km/sa', centimetres: '{{value}} cm' },
+    units: { speed: '{{value}}\u00a0km/sa', centimetres: '{{value}} cm' },
     forecast: {
       title: '4 günlük tahmin',
       today: 'Bugün',
@@ -126,12 +126,12 @@ export const plateaus = defineMessages({
     },
     truncatedNames: '{{names}} and {{count}} more',
     difference: {
-      colder: '{{degrees}}° colder than the centre',
-      warmer: '{{degrees}}° warmer than the centre',
-      equal: 'same temperature as the centre',
+      colder: '{{degrees}}° colder than the city',
+      warmer: '{{degrees}}° warmer than the city',
+      equal: 'same temperature as the city',
     },
     stats: { altitude: 'Altitude', wind: 'Wind', snowDepth: 'Snow depth' },
-    units: { speed: '{{value}} km/h', centimetres: '{{value}} cm' },
+    units: { speed: '{{value}}\u00a0km/h', centimetres: '{{value}} cm' },
     forecast: {
       title: '4-day forecast',
       today: 'Today',

@@ -28,7 +28,7 @@ export function PlayerScreen() {
 
   if (!query.data) {
     return (
-      <StackScreen title="" contentContainerStyle={styles.content}>
+      <StackScreen title={t('cameras.title')} contentContainerStyle={styles.content}>
         <QueryFallback query={query} skeleton={<PlayerSkeleton />} />
       </StackScreen>
     );
