@@ -43,7 +43,7 @@ test.describe(() => {
   test('alerts: premium, with the reminder editor', async ({ page }) => {
     await seedPremium(page);
     await openAlertSettings(page, PREMIUM_PREFERENCES);
-    await page.getByText('Tanjant', { exact: true }).waitFor();
+    await page.getByRole('switch', { name: /^Tanjant/ }).waitFor();
     await captureScreenEnd(page, 'alerts-premium');
 
     await page.getByText(/^07:45/).click();
