@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, SeparatedRows } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { QueryContent } from '@/components/query-content';
-import { SkeletonRows } from '@/components/skeleton';
 import { RouteRow } from '@/features/routes/route-row';
+import { TravelTimeSkeleton } from '@/features/routes/travel-time-row';
 import { useRoutes } from '@/features/routes/use-routes';
 import { useAlertPreferencesStore } from '@/stores/alert-preferences';
 
@@ -32,7 +32,7 @@ export function FollowedRoutesCard() {
           />
         </SeparatedRows>
       ) : (
-        <QueryContent query={query} skeleton={<SkeletonRows rowCount={routeIds.length} />}>
+        <QueryContent query={query} skeleton={<TravelTimeSkeleton rowCount={routeIds.length} />}>
           {({ items }) => (
             <SeparatedRows>
               {items

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useFreshness } from '@/api/use-freshness';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
-import { SkeletonRows } from '@/components/skeleton';
 import {
   getFlowLevel,
   getRouteMinutes,
   TRAFFIC_STALE_AFTER_MS,
 } from '@/features/routes/route-rules';
 import { formatDirection } from '@/features/routes/route-text';
-import { TravelTimeRow } from '@/features/routes/travel-time-row';
+import { TravelTimeRow, TravelTimeSkeleton } from '@/features/routes/travel-time-row';
 import { useRoutes } from '@/features/routes/use-routes';
 import { formatAge } from '@/i18n/format';
 import { useNow } from '@/lib/use-now';
@@ -33,7 +32,7 @@ function AirportRoadRow() {
   const route = routes.find(({ id }) => id === AIRPORT_ROUTE_ID);
   const freshness = useFreshness(query, route?.updatedAt, TRAFFIC_STALE_AFTER_MS);
 
-  if (freshness.status === 'loading') return <SkeletonRows rowCount={1} />;
+  if (freshness.status === 'loading') return <TravelTimeSkeleton rowCount={1} />;
   if (!route) {
     return (
       <ListRow

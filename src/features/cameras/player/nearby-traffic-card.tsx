@@ -6,8 +6,8 @@ import { Card, SeparatedRows } from '@/components/card';
 import { FreshnessPill } from '@/components/freshness-pill';
 import { ListRow } from '@/components/list-row';
 import { QueryContent } from '@/components/query-content';
-import { SkeletonRows } from '@/components/skeleton';
 import { RouteRow } from '@/features/routes/route-row';
+import { TravelTimeSkeleton } from '@/features/routes/travel-time-row';
 import { useRoutes } from '@/features/routes/use-routes';
 
 /** The two directions of the nearest road. */
@@ -30,7 +30,7 @@ export function NearbyTrafficCard({ routeIds }: { routeIds: string[] }) {
         title={t('cameras.player.traffic')}
         accessory={<FreshnessPill freshness={freshness} />}
       />
-      <QueryContent query={query} skeleton={<SkeletonRows rowCount={shownIds.length} />}>
+      <QueryContent query={query} skeleton={<TravelTimeSkeleton rowCount={shownIds.length} />}>
         {() => (
           <SeparatedRows>
             {nearbyRoutes.map((route) => (
