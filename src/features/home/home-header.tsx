@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isNight, toLocalDate } from '@/lib/time';
@@ -13,7 +13,9 @@ import nightImage from '@assets/images/hero-night.webp';
 
 import { CityStatusText } from './city-status-text';
 
-const HEADER_HEIGHT = 272;
+const MIN_HEIGHT = 272;
+/** In a wider header the crop puts the moon behind the status pill. */
+const MAX_ASPECT_RATIO = 1.44;
 /** How far the next card overlaps the illustration. */
 const OVERLAP = 52;
 /** `shadeOpacity` gives white text a contrast of at least 4.5:1 on that sky. */
@@ -34,12 +36,13 @@ function getTimeOfDay(now: number): keyof typeof ILLUSTRATIONS {
 export function HomeHeader() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const height = Math.max(MIN_HEIGHT, Math.round(useWindowDimensions().width / MAX_ASPECT_RATIO));
   const timeOfDay = getTimeOfDay(useNow());
   const { image, shadeOpacity } = ILLUSTRATIONS[timeOfDay];
   const shadeColor = skyShadeColors[timeOfDay];
   const textShade = applyOpacity(shadeColor, shadeOpacity);
   return (
-    <View style={[styles.header, { minHeight: HEADER_HEIGHT + insets.top }]}>
+    <View style={[styles.header, { minHeight: height + insets.top }]}>
       <Image source={image} contentPosition="bottom" style={StyleSheet.absoluteFill} />
       {/* The shade contains the text, so it follows the status bar's height and the font size. */}
       <View

@@ -13,11 +13,7 @@ export function PaywallHeader() {
   return (
     <View style={styles.header}>
       <View style={styles.illustration}>
-        <Image
-          source={nightImage}
-          contentPosition={{ bottom: '25%' }}
-          style={StyleSheet.absoluteFill}
-        />
+        <Image source={nightImage} contentPosition={{ bottom: '25%' }} style={styles.image} />
         <LinearGradient colors={[applyOpacity(background, 0), background]} style={styles.fade} />
       </View>
       <Text role="heading" variant="title">
@@ -30,6 +26,7 @@ export function PaywallHeader() {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.xxs },
-  illustration: { justifyContent: 'flex-end', height: 216, marginHorizontal: -spacing.lg },
-  fade: { height: spacing.xxl, marginBottom: -1 },
+  illustration: { marginHorizontal: -spacing.lg },
+  image: { width: '100%', aspectRatio: 1.8 },
+  fade: { position: 'absolute', right: 0, bottom: -1, left: 0, height: spacing.xxl },
 });
