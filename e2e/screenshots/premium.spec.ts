@@ -67,6 +67,11 @@ test('paywall: a subscriber', async ({ page }) => {
 
 test('ad', async ({ page }) => {
   await page.goto('/plateaus');
+  // The list grows when the weather arrives, which moves the ad down.
+  await page
+    .getByRole('button')
+    .filter({ hasText: /Yente.*°/ })
+    .waitFor();
   const adMessage = page.getByText(t('premium.ad.message')).last();
   await adMessage.scrollIntoViewIfNeeded();
   await captureScreen(page, 'ad', adMessage);

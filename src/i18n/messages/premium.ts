@@ -65,7 +65,7 @@ export const premium = defineMessages({
         message: 'Mağaza uygulamasında Abonelikler’i açın.',
       },
     },
-    ad: { label: 'Reklam', message: 'Reklamlardan kurtulun, tüm yolları takip edin.' },
+    ad: { label: 'Reklam', message: 'Reklamsız kullanın,\ntüm yolları takip edin.' },
     lockedChart: {
       message: 'Bu yol bugün hangi saatlerde yoğundu?',
       action: 'Grafiği Premium ile aç',
@@ -132,7 +132,7 @@ export const premium = defineMessages({
         message: 'Open Subscriptions in the store’s app.',
       },
     },
-    ad: { label: 'Ad', message: 'Go ad-free and follow as many roads as you like.' },
+    ad: { label: 'Ad', message: 'Go ad-free and follow\nevery road you use.' },
     lockedChart: { message: 'When was this road busy today?', action: 'Unlock with Premium' },
     terms: terms.en,
     privacy: privacy.en,

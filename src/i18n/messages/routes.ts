@@ -27,7 +27,7 @@ export const routes = defineMessages({
       unknown: 'No data',
     },
     delay: '+{{minutes}} min',
-    noDelay: 'as usual',
+    noDelay: 'usual',
     spoken: {
       minutes_one: '{{count}} minute',
       minutes_other: '{{count}} minutes',

@@ -79,7 +79,7 @@ export const settings = defineMessages({
     about: {
       title: 'About',
       appName: 'Yoroz',
-      tagline: 'Named after the cape and lighthouse west of Trabzon.',
+      tagline: 'Named after Cape Yoroz and its lighthouse.',
       version: 'Version {{version}}',
       unofficialTitle: 'This is not an official app',
       unofficialMessage:
