@@ -1,3 +1,4 @@
+import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import * as v from 'valibot';
 
@@ -13,6 +14,15 @@ const MAX_RECONNECT_DELAY_MS = 8 * SECOND_MS;
 
 const messageSchema = v.pipe(v.string(), v.parseJson(), v.object({ feed: v.string() }));
 
+/** A request in flight can predate the change, so its query is invalidated when it has ended. */
+function invalidateAfterRequest(queryClient: QueryClient, filters: QueryFilters): void {
+  for (const { queryKey, promise } of queryClient.getQueryCache().findAll(filters)) {
+    void Promise.allSettled([promise]).then(() =>
+      queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false }),
+    );
+  }
+}
+
 function connectToUpdates({ baseUrl, queryClient }: Backend): () => void {
   let socket: WebSocket;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
@@ -23,11 +33,11 @@ function connectToUpdates({ baseUrl, queryClient }: Backend): () => void {
     socket.onopen = () => {
       reconnectDelayMs = SECOND_MS;
       // Changes are not announced again after a disconnection.
-      void queryClient.invalidateQueries({ predicate: isListQuery }, { cancelRefetch: false });
+      invalidateAfterRequest(queryClient, { predicate: isListQuery });
     };
     socket.onmessage = (event) => {
       const message = v.safeParse(messageSchema, event.data);
-      if (message.success) void queryClient.invalidateQueries({ queryKey: [message.output.feed] });
+      if (message.success) invalidateAfterRequest(queryClient, { queryKey: [message.output.feed] });
     };
     socket.onclose = () => {
       reconnectTimer = setTimeout(openSocket, reconnectDelayMs);
