@@ -4,7 +4,6 @@ use uuid::Uuid;
 use super::model::Recipient;
 
 /// Takes the token over from any other device that has it, as after a reinstall.
-/// Call it last in `transaction`: a new token takes a global lock until the commit.
 pub async fn save_recipient(
     transaction: &mut PgTransaction<'_>,
     device_id: Uuid,
@@ -25,10 +24,13 @@ pub async fn save_recipient(
         return Ok(());
     }
 
-    // Concurrent takeovers would otherwise violate the unique index or deadlock.
-    sqlx::query!("SELECT pg_advisory_xact_lock(hashtextextended('assign-push-token', 0))")
-        .execute(&mut **transaction)
-        .await?;
+    // Concurrent takeovers of one token would otherwise violate the unique index.
+    sqlx::query!(
+        "SELECT pg_advisory_xact_lock(hashtextextended('push-token:' || $1, 0))",
+        recipient.token
+    )
+    .execute(&mut **transaction)
+    .await?;
     sqlx::query!(
         "DELETE FROM push_recipients WHERE device_id = $1 OR token = $2",
         device_id,

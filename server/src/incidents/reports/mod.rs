@@ -77,7 +77,8 @@ async fn store_report(
         });
     }
 
-    // The checks above need only the device's lock, so they do not delay other devices.
+    notify_change(&mut **transaction, Topic::Incidents).await?;
+    // The statements above need only the device's lock, so they do not delay other devices.
     incident_repository::lock_incidents(transaction).await?;
     let incident_id = join_or_create_incident(transaction, report.position(), now).await?;
     repository::insert_report(transaction, device_id, report.id, incident_id, now).await?;
@@ -86,7 +87,6 @@ async fn store_report(
         incident_repository::confirm_incident(transaction, incident_id).await?;
         incident.status = IncidentStatus::Confirmed;
     }
-    notify_change(&mut **transaction, Topic::Incidents).await?;
     Ok(ReportOutcome::Stored(incident))
 }
 
