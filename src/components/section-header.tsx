@@ -8,6 +8,8 @@ import { Touchable } from './touchable';
 
 /** From this font scale, the title itself is nearly as high as a touch target. */
 const LARGE_FONT_SCALE = 1.5;
+/** Keeps a header that wraps apart from its neighbours. */
+const VERTICAL_PADDING = 6;
 
 interface SectionHeaderProps {
   title: string;
@@ -42,9 +44,11 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    rowGap: spacing.xs,
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: VERTICAL_PADDING,
   },
   // The negative margin offsets the height that the action's touch target needs.
-  compact: { marginVertical: -6 },
-  action: { alignItems: 'flex-end', justifyContent: 'center' },
+  compact: { marginVertical: -VERTICAL_PADDING },
+  action: { alignItems: 'flex-end', justifyContent: 'center', marginVertical: -VERTICAL_PADDING },
 });

@@ -79,7 +79,7 @@ export function RouteList() {
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, marginVertical: -spacing.xs },
   // Aligns the icon, instead of its touch target, with the card's edge.
-  clearButton: { marginRight: -spacing.md },
+  clearButton: { marginVertical: -spacing.sm, marginRight: -spacing.md },
   selection: { borderWidth: 1.5 },
   banner: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
 });
