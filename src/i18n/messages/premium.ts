@@ -13,7 +13,7 @@ export const premium = defineMessages({
       routes: 'Sınırsız yol takibi',
       reminders: 'Yola çıkış hatırlatıcısı',
       summaries: 'Sabah ve akşam özeti',
-      plateaus: '4 günlük tahmin, kar kalınlığı, kar bildirimi',
+      plateaus: '4 günlük tahmin, kar kalınlığı ve bildirimi',
       cameras: 'Aynı anda 4 kamera',
     },
     offer: {
